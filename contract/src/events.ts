@@ -1,0 +1,53 @@
+import { z } from 'zod';
+import type { WireError } from './errors';
+import { fixInput, idInput, messageInput, opaqueInput } from './inputs';
+import { joinInput } from './resources/members';
+import { messageSchema, type MessageRange } from './resources/messages';
+import { pingReplySchema, roomDetailSchema, type CloseReason } from './resources/rooms';
+import { nothing } from './route';
+
+export const CLIENT_EVENTS = {
+  'ping:position': { payload: fixInput, reply: pingReplySchema },
+  'room:join': { payload: joinInput.extend({ roomId: idInput }), reply: z.object({ room: roomDetailSchema }) },
+  'room:leave': { payload: z.object({ roomId: idInput }), reply: nothing },
+  'room:view': { payload: z.object({ roomId: idInput.nullable() }), reply: nothing },
+  'message:send': {
+    payload: z.object({ roomId: idInput, body: messageInput, clientId: opaqueInput(64).nullish() }),
+    reply: z.object({ message: messageSchema }),
+  },
+};
+
+export type ClientEvent = keyof typeof CLIENT_EVENTS;
+export type EventInput<E extends ClientEvent> = z.input<(typeof CLIENT_EVENTS)[E]['payload']>;
+export type EventPayload<E extends ClientEvent> = z.output<(typeof CLIENT_EVENTS)[E]['payload']>;
+export type EventReply<E extends ClientEvent> = z.output<(typeof CLIENT_EVENTS)[E]['reply']>;
+export type Acknowledgement<E extends ClientEvent> = EventReply<E> | { error: WireError };
+
+type Empty = Record<string, never>;
+
+export type ServerPayloads = {
+  'message:new': MessageRange & { roomId: string };
+  'system:line': MessageRange & { roomId: string };
+  /** A message has its third report. Sent to strict readers. */
+  'message:hidden': { roomId: string; messageId: string };
+  /** Which loaded messages you may see, or their authors' names, changed: in one room or, with null, in all. */
+  'history:changed': { roomId: string | null };
+  /** Something was said in a room that you are too long outside to read. */
+  'room:activity': { roomId: string; lastSeq: number };
+  /** A room's terms, or your own standing in it, changed. */
+  'room:changed': { roomId: string };
+  'room:closed': { roomId: string; reason: CloseReason };
+  /** `until` is null when a mute is lifted. */
+  'member:muted': { roomId: string; userId: string; until: string | null };
+  /** You are no longer in a room. */
+  'member:removed': { roomId: string; reason: 'left' | 'removed' | 'banned' };
+  'nearby:changed': Empty;
+  'inbox:changed': Empty;
+};
+export type ServerEvent = keyof ServerPayloads;
+
+/** The event maps in the form that Socket.IO's types take. */
+export type ClientToServer = {
+  [E in ClientEvent]: (payload: EventInput<E>, acknowledge: (answer: Acknowledgement<E>) => void) => void;
+};
+export type ServerToClient = { [E in ServerEvent]: (payload: ServerPayloads[E]) => void };

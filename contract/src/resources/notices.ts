@@ -1,0 +1,80 @@
+import { z } from 'zod';
+import { idInput, opaqueInput } from '../inputs';
+import { LIMITS } from '../limits';
+import { instant, nothing, type Route } from '../route';
+import { personSchema } from './people';
+
+export const noticePrefsSchema = z.object({
+  newMessage: z.boolean(),
+  joinLeave: z.boolean(),
+  nearbyRoom: z.boolean(),
+  achievement: z.boolean(),
+  moderation: z.boolean(),
+});
+export type NoticePrefs = z.infer<typeof noticePrefsSchema>;
+export type NoticeCategory = keyof NoticePrefs;
+
+/** Each kind of notice, with the preference that governs it. */
+export const NOTICE_KINDS = {
+  messages: 'newMessage',
+  joined: 'joinLeave',
+  left: 'joinLeave',
+  room_opened: 'nearbyRoom',
+  achievement: 'achievement',
+  muted: 'moderation',
+  unmuted: 'moderation',
+  removed: 'moderation',
+  banned: 'moderation',
+  unbanned: 'moderation',
+  closed_by_operator: 'moderation',
+} as const satisfies Record<string, NoticeCategory>;
+export type NoticeKind = keyof typeof NOTICE_KINDS;
+
+export const inboxEntrySchema = z.object({
+  id: z.string(),
+  category: noticePrefsSchema.keyof(),
+  kind: z.enum(Object.keys(NOTICE_KINDS) as [NoticeKind, ...NoticeKind[]]),
+  room: z.object({ id: z.string(), name: z.string() }).nullable(),
+  actor: personSchema.nullable().describe('Who joined or left'),
+  achievement: z.object({ id: z.string(), name: z.string() }).nullable(),
+  until: instant.nullable().describe('When a mute ends'),
+  read: z.boolean(),
+  createdAt: instant,
+});
+export type InboxEntry = z.infer<typeof inboxEntrySchema>;
+
+export const noticeRoutes = {
+  noticePrefs: {
+    method: 'GET',
+    path: '/me/notification-prefs',
+    summary: 'Read which events notify you',
+    reply: noticePrefsSchema,
+  },
+  setNoticePrefs: {
+    method: 'PATCH',
+    path: '/me/notification-prefs',
+    summary: 'Choose which events notify you',
+    body: noticePrefsSchema.partial(),
+    reply: noticePrefsSchema,
+  },
+  setPushToken: {
+    method: 'PUT',
+    path: '/me/push-token',
+    summary: 'Register a device with the push gateway',
+    body: z.object({ token: opaqueInput(512) }),
+    reply: nothing,
+  },
+  inbox: {
+    method: 'GET',
+    path: '/me/inbox',
+    summary: 'List your 200 newest notices',
+    reply: z.object({ entries: z.array(inboxEntrySchema), unread: z.number() }),
+  },
+  readInbox: {
+    method: 'POST',
+    path: '/me/inbox/read',
+    summary: 'Mark notices as read: those listed, or all',
+    body: z.object({ ids: z.array(idInput).max(LIMITS.page.max).optional() }).prefault({}),
+    reply: nothing,
+  },
+} as const satisfies Record<string, Route>;

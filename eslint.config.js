@@ -1,0 +1,95 @@
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import typescript from 'typescript-eslint';
+
+// A feature may import only those after it.
+const SERVER_FEATURES = 'operator account moderation rooms chat rewards notices auth'.split(' ');
+const APP_FEATURES = 'sign-in nearby room-preview create-room chat room-info people rewards inbox preferences'.split(
+  ' ',
+);
+
+const featureOrder = (folder, names) =>
+  names.slice(1).map((name, index) => ({
+    target: `${folder}/${name}`,
+    from: names.slice(0, index + 1).map((earlier) => `${folder}/${earlier}`),
+  }));
+
+const IMPORT_DIRECTION = [
+  { target: 'contract', from: ['server', 'app'] },
+  { target: 'server/src', from: 'app' },
+  { target: 'app/src', from: 'server' },
+  { target: 'server/src/platform', from: ['server/src/features', 'server/src/rules'] },
+  { target: 'server/src/rules', from: ['server/src/features', 'server/src/platform'] },
+  { target: 'app/src/shared', from: ['app/src/features', 'app/src/navigation'] },
+  { target: 'app/src/features', from: 'app/src/navigation' },
+  ...featureOrder('server/src/features', SERVER_FEATURES),
+  ...featureOrder('app/src/features', APP_FEATURES),
+];
+
+const TESTS = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**'];
+const missingOnPhones = (object, property) => ({ object, property, message: 'Hermes does not have this.' });
+
+export default defineConfig(
+  globalIgnores(['**/dist', '**/.expo', '.hereabouts', 'test-results', 'app/*-env.d.ts']),
+  expo,
+  { files: ['**/*.{ts,tsx}'], rules: Object.assign({}, ...typescript.configs.strict.map((config) => config.rules)) },
+  {
+    linterOptions: { reportUnusedDisableDirectives: 'error' },
+    settings: {
+      react: { version: '19.2' },
+      'import/resolver': { typescript: { project: 'app/tsconfig.json' } },
+    },
+    rules: {
+      // The compiler and the bundlers check these, and they make linting parse every dependency.
+      'import/namespace': 'off',
+      'import/default': 'off',
+      'import/export': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['{contract,server,app}/src/**'],
+    ignores: TESTS,
+    rules: { 'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones: IMPORT_DIRECTION }] },
+  },
+  {
+    files: ['{contract,app}/src/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        missingOnPhones('Intl', 'Segmenter'),
+        missingOnPhones('Intl', 'RelativeTimeFormat'),
+        missingOnPhones('Intl', 'PluralRules'),
+        missingOnPhones('Intl', 'DisplayNames'),
+        missingOnPhones('Intl', 'ListFormat'),
+        missingOnPhones('crypto', 'randomUUID'),
+        { property: 'toSorted', message: 'Hermes does not have this.' },
+      ],
+      'no-restricted-syntax': [
+        'error',
+        { selector: 'Literal[regex.flags=/v/]', message: 'Hermes does not have the v flag.' },
+      ],
+    },
+  },
+  {
+    files: ['server/src/{features,rules}/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'NewExpression[callee.name="Date"][arguments.length=0], MemberExpression[object.name="Date"][property.name="now"]',
+          message: "Take the time from the context's clock.",
+        },
+      ],
+    },
+  },
+  {
+    files: TESTS,
+    rules: { '@typescript-eslint/no-non-null-assertion': 'off', '@typescript-eslint/no-require-imports': 'off' },
+  },
+  // Playwright's fixtures call a function named `use`.
+  { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+);
