@@ -1,0 +1,41 @@
+import { anySpellingOf, plainForm, withShortRuns } from './spelling';
+import {
+  ALSO_NAMES,
+  COMPOUNDED,
+  ENDINGS,
+  HEADS,
+  INFLECTED,
+  INNOCENT_WORDS,
+  PLAIN,
+  TAILS,
+  UNMISTAKABLE,
+} from './word-list';
+
+const plural = '[sz$5]{0,4}';
+// A doubled last letter, as in "shitty", is a stretched one.
+const inflected = `${anySpellingOf(INFLECTED)}${anySpellingOf(ENDINGS)}?`;
+const compound =
+  `${anySpellingOf(HEADS)}?${anySpellingOf(COMPOUNDED)}${anySpellingOf(TAILS)}${plural}` +
+  `|${anySpellingOf(HEADS)}${anySpellingOf(COMPOUNDED)}${anySpellingOf(ENDINGS)}?`;
+
+const LISTED = [
+  `^(?:${anySpellingOf(PLAIN)}${plural}|${inflected})$`,
+  `^(?:${compound})$`,
+  anySpellingOf(UNMISTAKABLE),
+].map((source) => new RegExp(source));
+const INNOCENT = new RegExp(`^(?:${INNOCENT_WORDS.join('|')})s?$`);
+const PROPER_NAME = new RegExp(
+  `^(?:${ALSO_NAMES.map((name) => name.charAt(0).toUpperCase() + name.slice(1)).join('|')})s?$`,
+);
+/** Numbers, amounts with a unit and road numbers: 455, 45s, A55. */
+const FIGURE = /^(?:[^a-zA-Z]*|\d{2,}[a-z]{1,2}|[A-Z]\d+)$/;
+const ASCII = /^[\0-\x7f]*$/;
+
+/** Whether this one word, as typed, is a listed word in any of its forms. */
+export function isListedWord(word: string): boolean {
+  if (word.length < 3) return false;
+  const isAscii = ASCII.test(word);
+  const plain = isAscii ? withShortRuns(word.toLowerCase()) : plainForm(word);
+  if (!LISTED.some((pattern) => pattern.test(plain))) return false;
+  return !INNOCENT.test(plain) && !PROPER_NAME.test(word) && !FIGURE.test(isAscii ? word : plain);
+}
