@@ -1,4 +1,5 @@
 import { isListedWord } from './listed-word';
+import { isSurelyClean } from './sieve';
 import { withoutUnseen } from './spelling';
 import { INNOCENT_PHRASES } from './word-list';
 
@@ -41,6 +42,7 @@ function listedSpans(text: string): Span[] {
   WORD.lastIndex = 0;
   for (let found = WORD.exec(text); found; found = WORD.exec(text)) {
     const [word] = found;
+    if (isSurelyClean(word)) continue;
     if (isListedWord(word)) spans.push({ start: found.index, end: WORD.lastIndex });
     else if (!ONLY_LETTERS.test(word)) spans.push(...listedParts(word, found.index));
   }

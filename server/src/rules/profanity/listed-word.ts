@@ -23,12 +23,11 @@ const LISTED = [
   `^(?:${compound})$`,
   anySpellingOf(UNMISTAKABLE),
 ].map((source) => new RegExp(source));
-const INNOCENT = new RegExp(`^(?:${INNOCENT_WORDS.join('|')})s?$`);
 const PROPER_NAME = new RegExp(
   `^(?:${ALSO_NAMES.map((name) => name.charAt(0).toUpperCase() + name.slice(1)).join('|')})s?$`,
 );
 /** Numbers, amounts with a unit and road numbers: 455, 45s, A55. */
-const FIGURE = /^(?:[^a-zA-Z]*|\d{2,}[a-z]{1,2}|[A-Z]\d+)$/;
+const FIGURE = /^(?:\$?\d+\$?|\d{2,}[a-z]{1,2}|[A-Z]\d+)$/;
 const ASCII = /^[\0-\x7f]*$/;
 
 /** Whether this one word, as typed, is a listed word in any of its forms. */
@@ -37,5 +36,5 @@ export function isListedWord(word: string): boolean {
   const isAscii = ASCII.test(word);
   const plain = isAscii ? withShortRuns(word.toLowerCase()) : plainForm(word);
   if (!LISTED.some((pattern) => pattern.test(plain))) return false;
-  return !INNOCENT.test(plain) && !PROPER_NAME.test(word) && !FIGURE.test(isAscii ? word : plain);
+  return !INNOCENT_WORDS.has(plain) && !PROPER_NAME.test(word) && !FIGURE.test(isAscii ? word : plain);
 }

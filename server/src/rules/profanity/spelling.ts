@@ -1,4 +1,4 @@
-import { resolveConfusablesTransformer, resolveLeetSpeakTransformer } from 'obscenity';
+import { remapCharactersTransformer, resolveConfusablesTransformer, resolveLeetSpeakTransformer } from 'obscenity';
 
 /** Longer runs of one letter are cut to this, so that every pattern is bounded and matching takes linear time. */
 const LONGEST_RUN = 4;
@@ -8,6 +8,8 @@ const NOT_ASCII = /[^\0-\x7f]/gu;
 const LATIN_OR_SYMBOL = /[\p{Script=Latin}\p{So}]/u;
 
 const confusables = resolveConfusablesTransformer();
+/** Small capitals and Cyrillic letters that obscenity lacks, or reads as another letter than they resemble. */
+const moreLookAlikes = remapCharactersTransformer({ f: 'ꜰ', i: 'ɪІ', n: 'ɴ', u: 'ᴜ' });
 const leetSpeak = resolveLeetSpeakTransformer();
 
 const through = ({ transform }: typeof confusables, character: string): string =>
@@ -35,5 +37,7 @@ export function plainForm(word: string): string {
   const bare = withoutUnseen(word.normalize('NFKD'));
   // A word wholly in another script is that language's own, however it looks.
   if (!LATIN_OR_SYMBOL.test(bare)) return '';
-  return withShortRuns(bare.replace(NOT_ASCII, (character) => through(confusables, character)).toLowerCase());
+  return withShortRuns(
+    bare.replace(NOT_ASCII, (character) => through(confusables, through(moreLookAlikes, character))).toLowerCase(),
+  );
 }

@@ -26,7 +26,7 @@ export const TAILS = words(`
 `);
 
 /** These are also surnames and parts of place names, so they pass when written as one: Rio Negro, Dyke Road. */
-export const ALSO_NAMES = words('dyke negro hooker felch coon');
+export const ALSO_NAMES = words('dyke negro hooker felch coon cumming semen');
 
 /** In obscenity's list, but everyday words or abbreviations far more often than abuse. */
 const LEFT_OUT = new Set(words('abo scat sex'));
@@ -44,16 +44,18 @@ export const PLAIN = [
   ...new Set(libraryWords),
   ...ALSO_NAMES,
   ...words(`
-    arsed assed asses anuses boobies cockhead cumming dicked fagot faggy gook halfassed orgies paki penises porno
+    arsed assed asses anuses boobies cockhead dicked fagot faggy gook halfassed orgies paki penises porno
     pornhub pussies raghead raped raping rapist retarded shat spic titty titties towelhead trannies wetback
   `),
 ];
 
-/** Words that the rules above would catch. Each also passes with an s after it. */
-export const INNOCENT_WORDS = words(`
-  annal assess bitche bitchfield niggard niggardly niggardliness rapped rapping shiite snigger sniggered
-  sniggering
-`);
+/** Words that the rules above would catch. */
+export const INNOCENT_WORDS = new Set(
+  words(`
+  annal annals assess bitche bitchfield niggard niggardliness niggardly niggards rapped rapping shiite shiites snigger
+  sniggered sniggering sniggers
+`),
+);
 
 export const INNOCENT_PHRASES = [
   'blue tit',
