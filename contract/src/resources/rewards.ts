@@ -12,6 +12,7 @@ const badgeSchema = z.object({
 });
 
 export const achievementSchema = badgeSchema.extend({
+  lockedBadgeUrl: z.string().describe('The same badge in grey'),
   description: z.string(),
   threshold: z.number(),
   progress: z.number(),
