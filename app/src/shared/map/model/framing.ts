@@ -1,0 +1,56 @@
+// What the map shows until someone moves it.
+import type { Boundary, LatLng } from '@hereabouts/contract';
+import { boundedScale, clearArea, showing, steppedScale, type Camera, type Viewport } from './camera';
+import { movedBy, offsetFrom, type Offset } from './ground';
+
+/** Points kept free at each edge: a pin stands above its place, a circle needs only air. */
+const MARGIN = { pin: 46, circle: 14 };
+const LEAST_HALF_SPAN = 40;
+const LEAST_SURROUNDINGS_M = 100;
+/** A few far rooms must not squeeze all the near ones into one pin. */
+const SHARE_SHOWN = 0.85;
+
+function scaleToFit(reach: Offset, viewport: Viewport, margin: number): number {
+  const { width, height } = clearArea(viewport);
+  const half = (span: number) => Math.max(LEAST_HALF_SPAN, span / 2 - margin);
+  return boundedScale(Math.max(reach.east / half(width), reach.north / half(height)));
+}
+
+const around = (place: LatLng, scale: number, viewport: Viewport) =>
+  showing(place, clearArea(viewport), scale, viewport);
+const square = (metres: number): Offset => ({ east: metres, north: metres });
+const unsigned = ({ east, north }: Offset): Offset => ({ east: Math.abs(east), north: Math.abs(north) });
+
+/** You in the middle, with most of the rooms about you. */
+export function frameSurroundings(me: LatLng, places: readonly LatLng[], viewport: Viewport): Camera {
+  const needs = places
+    .map((place) => scaleToFit(unsigned(offsetFrom(me, place)), viewport, MARGIN.pin))
+    .sort((a, b) => a - b);
+  const least = scaleToFit(square(LEAST_SURROUNDINGS_M), viewport, MARGIN.circle);
+  const most = needs[Math.ceil(needs.length * SHARE_SHOWN) - 1] ?? 2 * least;
+  return around(me, steppedScale(Math.max(least, most)), viewport);
+}
+
+export function frameBoundary({ center, radiusM }: Boundary, viewport: Viewport): Camera {
+  return around(center, scaleToFit(square(radiusM), viewport, MARGIN.circle), viewport);
+}
+
+/** Centred on you, so that it is the pin that is seen to move, and in whole steps, so that the circle is seen to grow. */
+export function frameDraft(me: LatLng, { center, radiusM }: Boundary, viewport: Viewport): Camera {
+  const { east, north } = unsigned(offsetFrom(me, center));
+  const scale = scaleToFit({ east: east + radiusM, north: north + radiusM }, viewport, MARGIN.circle);
+  return around(me, boundedScale(2 ** (Math.ceil(Math.log2(scale) * 2) / 2)), viewport);
+}
+
+/** The closest view that holds every one of these places. */
+export function framePlaces(origin: LatLng, places: readonly LatLng[], viewport: Viewport): Camera {
+  const offsets = places.map((place) => offsetFrom(origin, place));
+  const extent = (axis: keyof Offset) => {
+    const values = offsets.map((offset) => offset[axis]);
+    const [low, high] = [Math.min(...values), Math.max(...values)];
+    return { middle: (low + high) / 2, reach: (high - low) / 2 };
+  };
+  const [east, north] = [extent('east'), extent('north')];
+  const scale = scaleToFit({ east: east.reach, north: north.reach }, viewport, MARGIN.pin);
+  return around(movedBy(origin, { east: east.middle, north: north.middle }), scale, viewport);
+}

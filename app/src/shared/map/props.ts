@@ -1,0 +1,26 @@
+import type { Boundary, Fix, LatLng, Room } from '@hereabouts/contract';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+export type MapRoom = Pick<Room, 'id' | 'name' | 'center' | 'radiusM' | 'hasPassword' | 'myRole'>;
+export type Inset = { top: number; right: number; bottom: number; left: number };
+
+export type RoomMapProps = {
+  /** Your dot, with its accuracy. */
+  me?: Fix | null;
+  /** Where pins would overlap, the earlier room keeps its place and the rest are counted on it. */
+  rooms?: readonly MapRoom[];
+  /** The room whose circle is drawn and kept in view. */
+  selectedId?: string | null;
+  /** Called with null for a press on the ground. */
+  onSelect?: (roomId: string | null) => void;
+  /** The locate button always returns the view to you. This is for anything more, such as a fresh fix. */
+  onLocate?: () => void;
+  /** How much of each edge a sheet or panel covers. The view and the controls keep to the rest. */
+  inset?: Partial<Inset>;
+  /** A picture: no gestures and no controls. */
+  still?: boolean;
+  /** The boundary of a room being made. A drag of its pin, or a press on the ground, moves it within 1 km of `me`. */
+  draft?: Boundary & { onMove: (center: LatLng) => void };
+  /** The map fills its parent unless this gives it a size. */
+  style?: StyleProp<ViewStyle>;
+};
