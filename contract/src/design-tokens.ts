@@ -6,6 +6,8 @@ const light = {
   action: '#D03800',
   onAction: '#FFFFFF',
   actionText: '#D03800',
+  /** Orange text on a badge or a banner, where `actionText` falls short of 4.5:1. */
+  brandText: '#B53000',
   tint: '#FFF2EC',
   secondary: '#455A64',
   accent: '#FFC84D',
@@ -32,6 +34,7 @@ export type Palette = typeof light;
 const dark: Palette = {
   ...light,
   actionText: '#FF7043',
+  brandText: '#FF8A65',
   /** The brand colour at 22% over the page. */
   tint: '#462116',
   secondary: '#B0BEC5',
@@ -50,3 +53,19 @@ const dark: Palette = {
 
 export const PALETTES = { light, dark };
 export const RADII = { xs: 6, sm: 8, md: 12, lg: 16, xl: 20 } as const;
+
+/** What badges, banners and icon tiles are made of: a tint of the hue, with text in the ink. */
+export const TONES = {
+  neutral: { hue: 'secondary', ink: 'secondary' },
+  brand: { hue: 'brand', ink: 'brandText' },
+  success: { hue: 'success', ink: 'successText' },
+  warning: { hue: 'warning', ink: 'warningText' },
+  error: { hue: 'error', ink: 'errorText' },
+  info: { hue: 'info', ink: 'infoText' },
+} as const satisfies Record<string, Record<'hue' | 'ink', keyof Palette>>;
+export type Tone = keyof typeof TONES;
+
+export const TINT_OPACITY = { light: 0.14, dark: 0.22 };
+
+/** Durations in milliseconds. */
+export const MOTION = { quick: 150, calm: 220 };

@@ -1,0 +1,60 @@
+import type { ExpoConfig } from 'expo/config';
+
+const APP_ID = process.env.HEREABOUTS_APP_ID ?? 'app.hereabouts';
+const androidMapsKey = process.env.ANDROID_MAPS_KEY;
+
+const config: ExpoConfig = {
+  name: 'Hereabouts',
+  slug: 'hereabouts',
+  scheme: 'hereabouts',
+  version: '1.0.0',
+  orientation: 'default',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: APP_ID, supportsTablet: true, config: { usesNonExemptEncryption: false } },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#FF5722' },
+    blockedPermissions: ['android.permission.ACCESS_BACKGROUND_LOCATION'],
+  },
+  web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png' },
+  plugins: [
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Hereabouts uses your location to find the rooms you are inside. It is never shown to other people.',
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Hereabouts uses the photo you choose as your avatar.',
+        cameraPermission: false,
+        microphonePermission: false,
+      },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 120,
+        backgroundColor: '#FFFFFF',
+        dark: { backgroundColor: '#121212' },
+      },
+    ],
+    ['react-native-maps', androidMapsKey ? { androidGoogleMapsApiKey: androidMapsKey } : {}],
+    'expo-font',
+    'expo-localization',
+    'expo-web-browser',
+  ],
+  experiments: { reactCompiler: true, baseUrl: '/app' },
+  // A standalone Android build crashes if it mounts a map without this key.
+  extra: { hasAndroidMapsKey: Boolean(androidMapsKey) },
+};
+
+export default config;

@@ -1,0 +1,36 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="description" content="Group chat for the place you are in." />
+    <title>Hereabouts</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      html {
+        color-scheme: light dark;
+      }
+      body {
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+      html :focus-visible {
+        outline: 2px solid rgb(var(--color-actionText));
+        outline-offset: 1px;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Hereabouts needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,56 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Root } from '@/navigation/Root';
+import { queryClient } from '@/shared/api';
+import { watchConnectivity } from '@/shared/api/online';
+import { serverOrigin } from '@/shared/api/server-origin';
+import { useTranslation } from '@/shared/i18n';
+import { useSession, useSessionUpkeep } from '@/shared/session';
+import { loadFonts, restoreThemeChoice, ThemeProvider } from '@/shared/theme';
+import { ConfirmHost, EmptyState, FaultBoundary, ToastHost } from '@/shared/ui';
+
+void SplashScreen.preventAutoHideAsync();
+
+export function App() {
+  return (
+    <GestureHandlerRootView style={{ flex: 1 }}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <QueryClientProvider client={queryClient}>
+          <ThemeProvider>
+            <FaultBoundary>
+              <Launch />
+            </FaultBoundary>
+            <ToastHost />
+            <ConfirmHost />
+          </ThemeProvider>
+        </QueryClientProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+/** Holds the splash screen until the fonts, the theme and the stored session are read. */
+function Launch() {
+  const { t } = useTranslation();
+  const [dressed, setDressed] = useState(false);
+  const ready = useSession((session) => session.restored) && dressed;
+  useSessionUpkeep();
+  useEffect(() => watchConnectivity(), []);
+
+  useEffect(() => {
+    void Promise.allSettled([loadFonts(), restoreThemeChoice()]).then(() => setDressed(true));
+  }, []);
+
+  useEffect(() => {
+    if (ready) SplashScreen.hide();
+  }, [ready]);
+
+  if (!ready) return null;
+  if (!serverOrigin) {
+    return <EmptyState icon="construct-outline" title={t('common.noServerTitle')} line={t('common.noServerLine')} />;
+  }
+  return <Root />;
+}

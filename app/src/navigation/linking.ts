@@ -1,0 +1,30 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import { Platform } from 'react-native';
+import { onSignOut } from '@/shared/session';
+import type { StackParams } from '@/shared/routes';
+
+const WEB_BASE = 'app';
+
+export const linking: LinkingOptions<StackParams> = {
+  prefixes: ['hereabouts://'],
+  config: {
+    path: Platform.OS === 'web' ? WEB_BASE : undefined,
+    // A link opens its screen on top of the tabs, so Back always leads somewhere.
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: { screens: { Nearby: 'nearby', Achievements: 'achievements', Leaderboard: 'leaderboard' } },
+      CreateRoom: 'new-room',
+      RoomPreview: 'rooms/:roomId',
+      Chat: 'rooms/:roomId/chat',
+      RoomInfo: 'rooms/:roomId/info',
+      Inbox: 'inbox',
+      Preferences: 'settings',
+      BlockedUsers: 'settings/blocked',
+      Support: 'settings/support',
+      DeleteAccount: 'settings/delete',
+    },
+  },
+};
+
+// Whoever signs in next starts at Nearby, not where the last person left off.
+if (Platform.OS === 'web') onSignOut(() => history.replaceState(null, '', `/${WEB_BASE}/`));

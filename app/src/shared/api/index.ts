@@ -1,0 +1,6 @@
+export { ApiError, failedWith, type FailureCode } from './api-error';
+export { call, serverUrl } from './client';
+export { useOnline } from './online';
+export { useHostSettings, useInbox } from './queries';
+export { queryClient, queryKeys } from './query-client';
+export type { Input, Reply } from './transport';

@@ -1,0 +1,29 @@
+export { common, errors, time } from './common';
+
+// export { signIn } from './sign-in';
+
+// export { nearby } from './nearby';
+
+// export { position } from './position';
+
+// export { map } from './map';
+
+// export { rooms } from './rooms';
+
+// export { roomPreview } from './room-preview';
+
+// export { createRoom } from './create-room';
+
+// export { chat } from './chat';
+
+// export { roomInfo } from './room-info';
+
+// export { people } from './people';
+
+// export { rewards } from './rewards';
+
+// export { inbox } from './inbox';
+
+// export { preferences } from './preferences';
+
+export { PROBLEMS as problems } from '@hereabouts/contract';

@@ -1,0 +1,25 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { STORAGE_KEYS } from '../storage/keys';
+
+const PREFIX = STORAGE_KEYS.accountPrefix;
+let writable = true;
+
+/** Storage that is erased at sign-out. It has the shape that zustand's `createJSONStorage` takes. */
+export const accountStorage = {
+  getItem: (key: string) => AsyncStorage.getItem(PREFIX + key),
+  removeItem: (key: string) => AsyncStorage.removeItem(PREFIX + key),
+  async setItem(key: string, value: string) {
+    if (writable) await AsyncStorage.setItem(PREFIX + key, value);
+  },
+};
+
+/** Erases it, and drops writes from work that finishes late, so that the next account inherits nothing. */
+export async function closeAccountStorage() {
+  writable = false;
+  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(PREFIX));
+  if (keys.length > 0) await AsyncStorage.multiRemove(keys);
+}
+
+export function openAccountStorage() {
+  writable = true;
+}

@@ -1,0 +1,2 @@
+export { accountStorage } from './account-storage';
+export { beginSession, endSession, onSignOut, signOut, updateMe, useMe, useSession, useSessionUpkeep } from './session';

@@ -1,0 +1,8 @@
+/** Every stored key carries the version of its format. A new format takes a new version and migrates from this one. */
+const PREFIX = 'hereabouts.v1.';
+
+export const STORAGE_KEYS = {
+  tokens: `${PREFIX}tokens`,
+  theme: `${PREFIX}theme`,
+  accountPrefix: `${PREFIX}account.`,
+};

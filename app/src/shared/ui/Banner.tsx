@@ -1,0 +1,62 @@
+import type { Tone } from '@hereabouts/contract';
+import { clsx } from 'clsx';
+import { View } from 'react-native';
+import { useOnline } from '../api/online';
+import { useTranslation } from '../i18n';
+import { useTheme } from '../theme';
+import { useSpoken } from './announce';
+import { Icon, type Glyph } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const USUAL_ICONS: Partial<Record<Tone, Glyph>> = {
+  error: 'alert-circle-outline',
+  warning: 'warning-outline',
+  success: 'checkmark-circle-outline',
+};
+
+type BannerProps = {
+  text: string;
+  /** A second line that is not announced, so it may hold a countdown. */
+  detail?: string;
+  tone?: Tone;
+  icon?: Glyph;
+  action?: { label: string; onPress: () => void };
+  className?: string;
+  testID?: string;
+};
+
+/** Screen readers announce `text` when it appears or changes. */
+export function Banner({ text, detail, tone = 'info', icon, action, className, testID }: BannerProps) {
+  const { fill, ink } = useTheme().tone(tone);
+  useSpoken(text);
+  return (
+    <View
+      testID={testID}
+      className={clsx('min-h-[44px] flex-row items-center gap-2 rounded-md px-3', className)}
+      style={{ backgroundColor: fill }}
+    >
+      <Icon name={icon ?? USUAL_ICONS[tone] ?? 'information-circle-outline'} size={18} tone={tone} />
+      <View className="flex-1 py-2">
+        <Text role="alert" weight={detail ? 'semibold' : 'regular'} style={{ color: ink }}>
+          {text}
+        </Text>
+        {detail ? <Text style={{ color: ink }}>{detail}</Text> : null}
+      </View>
+      {action && (
+        <Touchable onPress={action.onPress} className="min-h-[44px] min-w-[44px] items-center justify-center px-1">
+          <Text variant="labelLarge" className="underline" style={{ color: ink }}>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+/** Draws nothing while online. */
+export function OfflineBanner({ className }: { className?: string }) {
+  const { t } = useTranslation();
+  if (useOnline()) return null;
+  return <Banner tone="warning" icon="cloud-offline-outline" text={t('common.offline')} className={className} />;
+}

@@ -1,0 +1,97 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { MOTION } from '@hereabouts/contract';
+import type { PropsWithChildren } from 'react';
+import { KeyboardAvoidingView, Modal, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTranslation } from '../i18n';
+import { useTheme } from '../theme';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+type SheetProps = PropsWithChildren<{
+  open: boolean;
+  /** Must close it: the sheet may already have been swiped away. */
+  onClose: () => void;
+  title: string;
+  /** Keeps the title for screen readers only. */
+  hideTitle?: boolean;
+}>;
+
+const SHEET_RADIUS = 26;
+const FILL = { flex: 1 };
+const TIMING = { duration: MOTION.calm };
+
+/**
+ * A modal bottom sheet as tall as its content, which scrolls. It sits in a Modal, which moves and holds the focus and
+ * answers Escape and Android's Back, none of which the sheet does by itself.
+ */
+export function Sheet({ open, onClose, title, hideTitle = false, children }: SheetProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  if (!open) return null;
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView style={FILL}>
+        <KeyboardAvoidingView behavior="padding" className="flex-1 bg-black/50">
+          <View
+            aria-hidden
+            className="absolute inset-0"
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={onClose}
+          />
+          <View className="w-full max-w-form flex-1 self-center" style={{ pointerEvents: 'box-none' }}>
+            <BottomSheet
+              accessible={false}
+              accessibilityRole={null}
+              accessibilityLabel={null}
+              enablePanDownToClose
+              enableContentPanningGesture={false}
+              animationConfigs={TIMING}
+              topInset={insets.top + 24}
+              onClose={onClose}
+              backgroundComponent={null}
+              handleComponent={SheetHandle}
+            >
+              <BottomSheetScrollView keyboardShouldPersistTaps="handled" style={{ backgroundColor: colors.surface }}>
+                <View className="gap-3 px-4" style={{ paddingBottom: insets.bottom + 16 }}>
+                  <View className="-mr-2 flex-row items-center justify-end">
+                    {!hideTitle && (
+                      <Text role="heading" variant="titleLarge" className="flex-1">
+                        {title}
+                      </Text>
+                    )}
+                    <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+                  </View>
+                  {children}
+                </View>
+              </BottomSheetScrollView>
+            </BottomSheet>
+          </View>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+/** The library's own handle and background claim to be sliders, which they give a screen reader no way to work. */
+export function SheetHandle() {
+  return (
+    <View
+      aria-hidden
+      className="-mb-px items-center justify-center bg-surface"
+      style={{ height: SHEET_RADIUS, borderTopLeftRadius: SHEET_RADIUS, borderTopRightRadius: SHEET_RADIUS }}
+    >
+      <View className="h-1 w-10 rounded-full bg-field-border" />
+    </View>
+  );
+}

@@ -1,0 +1,131 @@
+import { cleanText, lengthOf } from '@hereabouts/contract';
+import { clsx } from 'clsx';
+import { useId, useState, type ReactNode, type Ref } from 'react';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
+import { problemText, useTranslation } from '../i18n';
+import { fontFamily, useTheme } from '../theme';
+import { useSpoken } from './announce';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+export type TextFieldProps = TextInputProps & {
+  label: string;
+  /** Keeps the label for screen readers only, as in a search box. */
+  hideLabel?: boolean;
+  hint?: string;
+  /** A sentence, or a key of PROBLEMS. */
+  error?: string | null;
+  /** Shows "12/40". It never cuts text off: the schema reports the excess. */
+  max?: number;
+  /** The cleaning after which the length is counted. */
+  clean?: (raw: string) => string;
+  /** Hidden text with a show button, never capitalised or corrected. */
+  password?: boolean;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  ref?: Ref<TextInput>;
+};
+
+const VERBATIM = { autoCapitalize: 'none', autoCorrect: false, spellCheck: false, autoComplete: 'off' } as const;
+
+export function TextField({
+  label,
+  hideLabel = false,
+  hint,
+  error,
+  max,
+  clean = cleanText,
+  password = false,
+  leading,
+  trailing,
+  className,
+  style,
+  onFocus,
+  onBlur,
+  ...input
+}: TextFieldProps) {
+  const { t } = useTranslation();
+  const { colors, dark } = useTheme();
+  const noteId = useId();
+  const [focused, setFocused] = useState(false);
+  const [revealed, setRevealed] = useState(false);
+  const problem = error ? problemText(error) : undefined;
+  const note = problem ?? hint;
+  const length = max === undefined ? 0 : lengthOf(clean(input.value ?? ''));
+  const edge = problem ? colors.errorText : focused ? colors.actionText : colors.fieldBorder;
+  const described = Platform.select<object>({
+    web: { 'aria-invalid': Boolean(problem), 'aria-describedby': note ? noteId : undefined },
+    default: { accessibilityHint: note },
+  });
+  useSpoken(problem);
+
+  return (
+    <View className={clsx('gap-1.5', className)}>
+      {!hideLabel && (
+        <View className="flex-row items-end justify-between gap-2">
+          <Text variant="labelLarge" className="shrink">
+            {label}
+          </Text>
+          {max !== undefined && (
+            <Text variant="bodySmall" color={length > max ? 'errorText' : 'quiet'}>
+              {t('common.counter', { length, max })}
+            </Text>
+          )}
+        </View>
+      )}
+      <View
+        className="flex-row items-center rounded-md border bg-surface"
+        style={{ borderColor: edge, boxShadow: focused ? `0 0 0 1px ${edge}` : undefined }}
+      >
+        {leading}
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={colors.quiet}
+          keyboardAppearance={dark ? 'dark' : 'light'}
+          maxFontSizeMultiplier={2}
+          secureTextEntry={password && !revealed}
+          {...(password && VERBATIM)}
+          {...described}
+          {...input}
+          onFocus={(event) => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          className={clsx('min-w-0 flex-1 px-4', input.multiline ? 'min-h-[104px] py-3' : 'min-h-[54px]')}
+          style={[
+            // The box around the input draws the focus ring.
+            { color: colors.text, fontFamily: fontFamily('regular'), fontSize: 16, outlineWidth: 0 },
+            input.multiline && { textAlignVertical: 'top' },
+            style,
+          ]}
+        />
+        {trailing}
+        {password && (
+          <IconButton
+            icon={revealed ? 'eye-off-outline' : 'eye-outline'}
+            label={t(revealed ? 'common.hidePassword' : 'common.showPassword')}
+            color="quiet"
+            size={20}
+            className="mr-1"
+            onPress={() => setRevealed(!revealed)}
+          />
+        )}
+      </View>
+      {note ? (
+        <Text
+          key={problem ? 'problem' : 'hint'}
+          id={noteId}
+          role={problem ? 'alert' : undefined}
+          variant="bodySmall"
+          color={problem ? 'errorText' : 'quiet'}
+        >
+          {note}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
