@@ -6,9 +6,9 @@ export { common, errors, time } from './common';
 
 // export { position } from './position';
 
-// export { map } from './map';
+export { map } from './map';
 
-// export { rooms } from './rooms';
+export { rooms } from './rooms';
 
 // export { roomPreview } from './room-preview';
 

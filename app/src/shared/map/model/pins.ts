@@ -4,7 +4,7 @@ import { SCALE, type Point } from './camera';
 import { offsetFrom } from './ground';
 
 /** A pin's touch target, which stands on its place, and the name that hangs below it. In points. */
-export const PIN = { side: 44, nameWidth: 112, nameHeight: 20 };
+export const PIN = { side: 44, nameWidth: 112, nameHeight: 20, nameGap: 2 };
 const DOT_RADIUS = 12;
 
 export type Pin = {
@@ -53,7 +53,7 @@ export function placePins(
   const taken = groups.map(({ target }) => target);
   if (me) taken.push(box(locate(me), 2 * DOT_RADIUS, DOT_RADIUS, DOT_RADIUS));
   return groups.map(({ lead, rooms: members, at }) => {
-    const name = box(at, PIN.nameWidth, 0, PIN.nameHeight);
+    const name = box(at, PIN.nameWidth, -PIN.nameGap, PIN.nameHeight);
     const named = (members.length === 1 || isSelected(lead)) && !taken.some((other) => overlap(other, name));
     if (named) taken.push(name);
     return { lead, rooms: members, selected: isSelected(lead), named };

@@ -1,0 +1,15 @@
+export const map = {
+  label: 'Map',
+  picture: 'Map of the room’s boundary',
+  you: 'Your position',
+  pin: 'Pin for {{name}}',
+  pinOfSeveral: 'Pin for {{count}} rooms',
+  pinAmongOthers: 'Pin for {{name}} and {{count}} more',
+  draftPin: 'The room’s centre',
+  locate: 'Show my position',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  tileOwnerStart: 'Y',
+  tileOwnerEnd: 'andex Maps',
+  openTileOwner: 'Open Yandex Maps',
+} as const;

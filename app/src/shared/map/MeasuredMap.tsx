@@ -1,0 +1,101 @@
+import { LIMITS, type LatLng } from '@hereabouts/contract';
+import { useMemo, useState } from 'react';
+import { haptics } from '@/shared/ui';
+import type { DrawingProps } from './drawing';
+import { clearArea, isInView, pointOf, showing, steppedScale, zoomed, type Viewport } from './model/camera';
+import { frameBoundary, frameDraft, framePlaces, frameSurroundings } from './model/framing';
+import { withinReach } from './model/ground';
+import { canPart, nextRoomOf, PIN, placePins, type Pin } from './model/pins';
+import { SURROUNDINGS, useCamera } from './model/use-camera';
+import type { MapRoom, RoomMapProps } from './props';
+import { SketchMap } from './sketch/SketchMap';
+import { TileMap } from './tiles/TileMap';
+import { useTiles } from './tiles/use-tiles';
+import { MapControls } from './ui/MapControls';
+
+type Props = Omit<RoomMapProps, 'style' | 'inset'> & { origin: LatLng; viewport: Viewport };
+
+const NO_ROOMS: MapRoom[] = [];
+const centersOf = (rooms: readonly MapRoom[]) => rooms.map((room) => room.center);
+
+export function MeasuredMap(props: Props) {
+  const { me = null, rooms = NO_ROOMS, selectedId, onSelect, onLocate, still = false, draft, origin, viewport } = props;
+  const tiles = useTiles(origin);
+  const [dragged, setDragged] = useState<LatLng | null>(null);
+  const selected = rooms.find((room) => room.id === selectedId);
+
+  const framed = useMemo(() => {
+    if (draft) return frameDraft(origin, draft, viewport);
+    return selected ? frameBoundary(selected, viewport) : frameSurroundings(origin, centersOf(rooms), viewport);
+  }, [draft, selected, origin, rooms, viewport]);
+  const { camera, glide, move, release } = useCamera(
+    draft ? `radius ${draft.radiusM}` : (selected?.id ?? SURROUNDINGS),
+    framed,
+  );
+
+  const grouping = steppedScale(camera.scale);
+  const pins = useMemo(() => placePins(rooms, grouping, { selectedId, me }), [rooms, grouping, selectedId, me]);
+  const allowed = (place: LatLng) => (me ? withinReach(me, place) : place);
+
+  function pressPin(pin: Pin) {
+    haptics.select();
+    if (canPart(pin)) {
+      const closer = framePlaces(pin.lead.center, centersOf(pin.rooms), viewport);
+      const twice = zoomed(camera, 2, pointOf(pin.lead.center, camera, viewport), viewport);
+      return move(() => (closer.scale < twice.scale ? closer : twice), true);
+    }
+    const room = nextRoomOf(pin);
+    // Stepping through the rooms of one spot keeps the view, so that the pin stays under the finger.
+    if (pin.selected && room !== pin.lead) move((held) => held, true, room.id);
+    onSelect?.(room.id);
+  }
+
+  function locate() {
+    haptics.select();
+    if (selected && me) move(({ scale }) => showing(me, clearArea(viewport), scale, viewport), true);
+    else release();
+    onLocate?.();
+  }
+
+  const drawing: DrawingProps = {
+    camera,
+    glide,
+    viewport,
+    still,
+    me,
+    pins: pins.filter(
+      (pin) => pin.selected || isInView(pointOf(pin.lead.center, camera, viewport), viewport, 3 * PIN.side),
+    ),
+    circle: draft ? { center: dragged ?? draft.center, radiusM: draft.radiusM } : (selected ?? null),
+    draft: draft ? { center: draft.center, reach: me && { center: me, radiusM: LIMITS.centerOffsetM } } : null,
+    onCamera: (change) => move(change, false),
+    onGround: (place) => (draft ? draft.onMove(allowed(place)) : onSelect?.(null)),
+    onPin: pressPin,
+    onDrag: (place) => {
+      setDragged(allowed(place));
+      return allowed(place);
+    },
+    onDrop: (place) => {
+      setDragged(null);
+      draft?.onMove(allowed(place));
+    },
+  };
+
+  return (
+    <>
+      {tiles.url ? (
+        <TileMap {...drawing} tilesUrl={tiles.url} onTilesFail={tiles.giveUp} />
+      ) : (
+        <SketchMap {...drawing} />
+      )}
+      <MapControls
+        viewport={viewport}
+        scale={camera.scale}
+        still={still}
+        credited={tiles.url !== null}
+        onLocate={me ? locate : undefined}
+        onZoom={(factor) => move((held) => zoomed(held, factor, clearArea(viewport), viewport), true)}
+      />
+    </>
+  );
+}

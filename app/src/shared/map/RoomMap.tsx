@@ -1,0 +1,40 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '@/shared/i18n';
+import { useTheme } from '@/shared/theme';
+import { MeasuredMap } from './MeasuredMap';
+import type { Size } from './model/camera';
+import type { RoomMapProps } from './props';
+import { EmptyGround } from './sketch/EmptyGround';
+
+const NO_INSET = { top: 0, right: 0, bottom: 0, left: 0 };
+
+/** The map: tiles where the host has a key and they load, and otherwise a plain drawing to scale. */
+export function RoomMap({ style, inset, ...scene }: RoomMapProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const [size, setSize] = useState<Size | null>(null);
+  const origin = scene.me ?? scene.draft?.center ?? scene.rooms?.[0]?.center;
+
+  return (
+    <View
+      testID="room-map"
+      role={scene.still ? 'img' : 'group'}
+      accessible={scene.still}
+      aria-label={t(scene.still ? 'map.picture' : 'map.label')}
+      style={[styles.frame, { backgroundColor: colors.sunken }, style]}
+      onLayout={({ nativeEvent: { layout } }) => {
+        // A screen under another has no size on the web. The map keeps its last one, and so its view.
+        if (layout.width > 0 && layout.height > 0) setSize({ width: layout.width, height: layout.height });
+      }}
+    >
+      {size && origin && (
+        <MeasuredMap {...scene} origin={origin} viewport={{ ...size, inset: { ...NO_INSET, ...inset } }} />
+      )}
+      {size && !origin && <EmptyGround {...size} />}
+    </View>
+  );
+}
+
+// The z-index keeps Leaflet's own layers from rising over the rest of the screen.
+const styles = StyleSheet.create({ frame: { flexGrow: 1, overflow: 'hidden', zIndex: 0 } });

@@ -1,0 +1,3 @@
+export { movedBy, offsetFrom, withinReach, type Offset } from './model/ground';
+export type { Inset, MapRoom, RoomMapProps } from './props';
+export { RoomMap } from './RoomMap';

@@ -1,0 +1,94 @@
+import type { LatLng } from '@hereabouts/contract';
+import { useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import type { DrawingProps } from '../drawing';
+import { panned, placeAt, pointOf, zoomed, type Point } from '../model/camera';
+import { DOT_SIDE, MyDot } from '../ui/MyDot';
+import { DraftPin, PinButton, PIN_TIP } from '../ui/RoomPin';
+import { Ground } from './Ground';
+import { useGlide } from './use-glide';
+import { useWheelZoom } from './use-wheel-zoom';
+
+/** The map without tiles: your dot, the pins and the circles, to scale. */
+export function SketchMap(props: DrawingProps) {
+  const { viewport, still, me, pins, circle, draft, onCamera, onGround, onPin, onDrag, onDrop } = props;
+  const camera = useGlide(props.camera, props.glide);
+  const frame = useRef<View>(null);
+  const [panning, setPanning] = useState(false);
+
+  const zoom = (factor: number, about: Point) => onCamera((held) => zoomed(held, factor, about, viewport));
+  // A draft's map sits in a form, where the wheel must scroll.
+  useWheelZoom(frame, still || draft ? null : zoom);
+
+  const standingOn = (place: LatLng, tip: Point) => {
+    const { x, y } = pointOf(place, camera, viewport);
+    return [styles.marker, { transform: [{ translateX: x - tip.x }, { translateY: y - tip.y }] }];
+  };
+  const draggedTo = (from: LatLng, by: { translationX: number; translationY: number }) => {
+    const { x, y } = pointOf(from, camera, viewport);
+    return placeAt({ x: x + by.translationX, y: y + by.translationY }, camera, viewport);
+  };
+
+  const pan = Gesture.Pan()
+    .runOnJS(true)
+    .enabled(!still)
+    .minDistance(6)
+    .averageTouches(true)
+    .onStart(() => setPanning(true))
+    .onChange(({ changeX, changeY }) => onCamera((held) => panned(held, { x: changeX, y: changeY })))
+    // A browser ends a drag that began on a pin with a click on it, which must still find the map panning.
+    .onFinalize(() => void setTimeout(() => setPanning(false)));
+  const pinch = Gesture.Pinch()
+    .runOnJS(true)
+    .enabled(!still)
+    .onChange(({ scaleChange, focalX, focalY }) => zoom(scaleChange, { x: focalX, y: focalY }));
+  const tap = Gesture.Tap()
+    .runOnJS(true)
+    .maxDistance(6)
+    .onEnd((point, done) => done && onGround(placeAt(point, camera, viewport)));
+  const drag = Gesture.Pan()
+    .runOnJS(true)
+    .minDistance(0)
+    .onUpdate((by) => draft && onDrag(draggedTo(draft.center, by)))
+    .onEnd((by) => draft && onDrop(draggedTo(draft.center, by)));
+
+  return (
+    <GestureDetector gesture={Gesture.Simultaneous(pan, pinch)}>
+      <View
+        ref={frame}
+        testID="map-sketch"
+        collapsable={false}
+        style={[StyleSheet.absoluteFill, still && styles.inert]}
+      >
+        <GestureDetector gesture={tap.enabled(!still)}>
+          <View collapsable={false} style={StyleSheet.absoluteFill}>
+            <Ground {...props} camera={camera} />
+          </View>
+        </GestureDetector>
+        {[...pins].reverse().map((pin) => (
+          <View key={pin.lead.id} style={standingOn(pin.lead.center, PIN_TIP)}>
+            <PinButton pin={pin} onPress={still ? undefined : () => panning || onPin(pin)} />
+          </View>
+        ))}
+        {me && (
+          <View style={[standingOn(me, { x: DOT_SIDE / 2, y: DOT_SIDE / 2 }), styles.inert]}>
+            <MyDot />
+          </View>
+        )}
+        {draft && circle && (
+          <GestureDetector gesture={drag}>
+            <View collapsable={false} style={standingOn(circle.center, PIN_TIP)}>
+              <DraftPin />
+            </View>
+          </GestureDetector>
+        )}
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  marker: { position: 'absolute', left: 0, top: 0 },
+  inert: { pointerEvents: 'none' },
+});

@@ -1,0 +1,18 @@
+import { circle, type Map as Leaflet } from 'leaflet';
+import { useEffect } from 'react';
+import type { DrawnCircle } from '../../model/circles';
+
+export function LeafletCircle(props: DrawnCircle & { map: Leaflet }) {
+  const { map, kind, radiusM, color, fillOpacity, strokeWidth: weight } = props;
+  const { lat, lng } = props.center;
+  const dashArray = props.dashes?.join(' ');
+
+  useEffect(() => {
+    const style = { color, fillOpacity, weight, dashArray };
+    const layer = circle({ lat, lng }, { ...style, radius: radiusM, interactive: false }).addTo(map);
+    layer.getElement()?.setAttribute('data-testid', `map-${kind}`);
+    return () => void layer.remove();
+  }, [map, kind, lat, lng, radiusM, color, fillOpacity, weight, dashArray]);
+
+  return null;
+}

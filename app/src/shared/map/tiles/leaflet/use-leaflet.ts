@@ -1,0 +1,80 @@
+import { map as createMap, tileLayer, type LeafletEventHandlerFnMap, type Map as Leaflet } from 'leaflet';
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
+import type { TileDrawingProps } from '../../drawing';
+import { SCALE } from '../../model/camera';
+import { cameraAtZoom, TILE, zoomOf } from '../../model/tile-view';
+
+/** Makes a Leaflet map in the element given to `attach`, and keeps it and the camera in step both ways. */
+export function useLeaflet(props: TileDrawingProps) {
+  const { camera, viewport, still, draft, tilesUrl, onCamera, onGround, onTilesFail } = props;
+  const [map, setMap] = useState<Leaflet | null>(null);
+  const [first] = useState(camera);
+  const inForm = draft !== null;
+  /** Whether the move under way was asked for here, and so is not the user's. */
+  const steering = useRef(false);
+
+  const attach = useCallback(
+    (element: HTMLDivElement) => {
+      const made = createMap(element, {
+        center: first.center,
+        zoom: zoomOf(first),
+        minZoom: zoomOf({ ...first, scale: SCALE.max }),
+        maxZoom: zoomOf({ ...first, scale: SCALE.min }),
+        zoomSnap: 0,
+        // Leaflet drops a change of view that arrives while it animates a zoom.
+        zoomAnimation: false,
+        zoomControl: false,
+        attributionControl: false,
+        keyboard: false,
+        boxZoom: false,
+        trackResize: false,
+        dragging: !still,
+        touchZoom: !still,
+        doubleClickZoom: !still && !inForm,
+        scrollWheelZoom: !still && !inForm,
+      });
+      setMap(made);
+      return () => void made.remove();
+    },
+    [first, still, inForm],
+  );
+
+  const fail = useEffectEvent(onTilesFail);
+  useEffect(() => {
+    if (!map) return;
+    const batch = { loaded: 0, failed: 0 };
+    const tiles = tileLayer(tilesUrl, { maxZoom: TILE.maxZoom })
+      .on('loading', () => Object.assign(batch, { loaded: 0, failed: 0 }))
+      .on('tileload', () => batch.loaded++)
+      .on('tileerror', () => batch.failed++)
+      .on('load', () => batch.failed > 1 && batch.loaded === 0 && fail())
+      .addTo(map);
+    return () => void tiles.remove();
+  }, [map, tilesUrl]);
+
+  const press = useEffectEvent(onGround);
+  const report = useEffectEvent(onCamera);
+  useEffect(() => {
+    if (!map) return;
+    const handlers: LeafletEventHandlerFnMap = {
+      click: ({ latlng }) => press(latlng.wrap()),
+      moveend: () => {
+        const moved = cameraAtZoom(map.getCenter(), map.getZoom());
+        if (!steering.current) report(() => moved);
+      },
+    };
+    map.on(handlers);
+    return () => void map.off(handlers);
+  }, [map]);
+
+  const { lat, lng } = camera.center;
+  const zoom = zoomOf(camera);
+  useEffect(() => {
+    if (!map) return;
+    steering.current = true;
+    map.invalidateSize({ pan: false }).setView({ lat, lng }, zoom, { animate: false });
+    steering.current = false;
+  }, [map, lat, lng, zoom, viewport.width, viewport.height]);
+
+  return { attach, map };
+}

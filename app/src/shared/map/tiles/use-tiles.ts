@@ -1,0 +1,22 @@
+import { MINUTE, type LatLng } from '@hereabouts/contract';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useHostSettings } from '@/shared/api';
+import { TILE } from '../model/tile-view';
+import { canDrawTiles, tileLoads } from './tile-support';
+
+/** The tile address once one tile has loaded from it, and null until then: tiles never hold up the map. */
+export function useTiles(place: LatLng): { url: string | null; giveUp: () => void } {
+  const queryClient = useQueryClient();
+  const template = useHostSettings().data?.mapTilesUrl;
+  const url = template && canDrawTiles() && Math.abs(place.lat) < TILE.maxLatitude ? template : null;
+  const queryKey = ['tiles', url];
+  const { data: working } = useQuery({
+    queryKey,
+    // The tile of the whole world, which tells nobody where the user is.
+    queryFn: () => url !== null && tileLoads(url.replace(/\{[xyz]\}/g, '0')),
+    enabled: url !== null,
+    staleTime: 5 * MINUTE,
+    refetchInterval: ({ state }) => state.data === false && 5 * MINUTE,
+  });
+  return { url: working ? url : null, giveUp: () => queryClient.setQueryData(queryKey, false) };
+}

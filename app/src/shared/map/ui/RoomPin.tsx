@@ -1,0 +1,143 @@
+import { PALETTES } from '@hereabouts/contract';
+import type { TFunction } from 'i18next';
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, Text, View } from 'react-native';
+import Svg, { Circle, Path } from 'react-native-svg';
+import { useTranslation } from '@/shared/i18n';
+import { roomIcon } from '@/shared/rooms/badges';
+import { fontFamily, translucent, useTheme } from '@/shared/theme';
+import { Icon } from '@/shared/ui';
+import { PIN, type Pin } from '../model/pins';
+
+/** The point of a pin's touch target that stands on its place. */
+export const PIN_TIP = { x: PIN.side / 2, y: PIN.side };
+
+const HEAD = { x: PIN.side / 2, y: 22, radius: 15, halo: 19 };
+/** The head, and a tail down to the tip. */
+const OUTLINE = `M22 43L16.4 35.9A${HEAD.radius} ${HEAD.radius} 0 1 1 27.6 35.9Z`;
+const MOST_COUNTED = 99;
+
+function PinShape(props: { fill: string; stroke: string; halo: boolean; children: ReactNode }) {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.target}>
+      <Svg width={PIN.side} height={PIN.side} style={StyleSheet.absoluteFill}>
+        {props.halo && <Circle cx={HEAD.x} cy={HEAD.y} r={HEAD.halo + 2} fill={colors.brand} fillOpacity={0.28} />}
+        <Path d={OUTLINE} stroke="#000" strokeOpacity={0.1} strokeWidth={4} strokeLinejoin="round" />
+        <Path d={OUTLINE} fill={props.fill} stroke={props.stroke} strokeWidth={2} strokeLinejoin="round" />
+      </Svg>
+      {props.children}
+    </View>
+  );
+}
+
+/** One room, or a count of several. It takes up only what it draws, as phones make a picture of it. */
+export function RoomPin({ pin: { lead, rooms, selected, named } }: { pin: Pin }) {
+  const { colors } = useTheme();
+  const counted = rooms.length > 1 && !selected;
+  const ownFill = lead.myRole && !selected ? PALETTES.light.secondary : selected ? colors.action : colors.brand;
+
+  return (
+    <View style={styles.column} aria-hidden>
+      <PinShape
+        fill={counted ? colors.surface : ownFill}
+        stroke={counted ? colors.brand : colors.onAction}
+        halo={selected}
+      >
+        {counted ? (
+          <Text allowFontScaling={false} style={[styles.count, { color: colors.actionText }]}>
+            {rooms.length > MOST_COUNTED ? `${MOST_COUNTED}+` : rooms.length}
+          </Text>
+        ) : (
+          <Icon name={roomIcon(lead)} size={16} color="onAction" />
+        )}
+        {selected && rooms.length > 1 && (
+          <Text allowFontScaling={false} style={[styles.others, { color: colors.page, backgroundColor: colors.text }]}>
+            +{Math.min(MOST_COUNTED, rooms.length - 1)}
+          </Text>
+        )}
+      </PinShape>
+      {named && (
+        <Text
+          numberOfLines={1}
+          allowFontScaling={false}
+          style={[styles.name, { color: colors.text, backgroundColor: translucent(colors.surface, 0.9) }]}
+        >
+          {lead.name}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+export const pinLabel = (t: TFunction, { lead, rooms, selected }: Pin): string =>
+  rooms.length === 1
+    ? t('map.pin', { name: lead.name })
+    : selected
+      ? t('map.pinAmongOthers', { name: lead.name, count: rooms.length - 1 })
+      : t('map.pinOfSeveral', { count: rooms.length });
+
+/** A pin in the two drawings that leave presses to it. It is no tab stop: the list beside a map has the same rooms. */
+export function PinButton({ pin, onPress }: { pin: Pin; onPress?: () => void }) {
+  const { t } = useTranslation();
+  if (!onPress) {
+    return (
+      <View style={styles.overhang}>
+        <RoomPin pin={pin} />
+      </View>
+    );
+  }
+  return (
+    <Pressable
+      testID="map-pin"
+      role="button"
+      aria-label={pinLabel(t, pin)}
+      tabIndex={-1}
+      onPress={onPress}
+      style={styles.overhang}
+    >
+      <RoomPin pin={pin} />
+    </Pressable>
+  );
+}
+
+export function DraftPin() {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return (
+    <View testID="map-draft-pin" role="img" accessible aria-label={t('map.draftPin')} style={styles.draggable}>
+      <PinShape fill={colors.action} stroke={colors.onAction} halo>
+        <Icon name="move" size={18} color="onAction" />
+      </PinShape>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { width: PIN.side, height: PIN.side, alignItems: 'center', justifyContent: 'center' },
+  overhang: { width: PIN.side, height: PIN.side, alignItems: 'center' },
+  column: { alignItems: 'center', pointerEvents: 'none' },
+  draggable: { cursor: 'pointer' },
+  count: { fontFamily: fontFamily('bold'), fontSize: 12, zIndex: 1 },
+  others: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    paddingHorizontal: 4,
+    borderRadius: 8,
+    overflow: 'hidden',
+    fontFamily: fontFamily('bold'),
+    fontSize: 10,
+    lineHeight: 16,
+  },
+  name: {
+    maxWidth: PIN.nameWidth,
+    marginTop: PIN.nameGap,
+    paddingHorizontal: 6,
+    borderRadius: 6,
+    overflow: 'hidden',
+    fontFamily: fontFamily('semibold'),
+    fontSize: 11,
+    lineHeight: PIN.nameHeight - PIN.nameGap,
+  },
+});

@@ -1,0 +1,39 @@
+import type { Room, Tone } from '@hereabouts/contract';
+import { t } from '../i18n';
+import type { Glyph } from '../ui';
+
+const LOOKS = {
+  creator: { tone: 'brand', icon: 'star' },
+  member: { tone: 'success', icon: 'checkmark' },
+  guest: { tone: 'success', icon: 'checkmark' },
+  closed: { tone: 'neutral', icon: 'moon' },
+  password: { tone: 'warning', icon: 'lock-closed' },
+  guests: { tone: 'info' },
+  adult: { tone: 'error' },
+} satisfies Record<string, { tone: Tone; icon?: Glyph }>;
+
+type Kind = keyof typeof LOOKS;
+export type RoomBadge = { kind: Kind; label: string; tone: Tone; icon?: Glyph };
+export type Badged = Pick<Room, 'state' | 'myRole' | 'hasPassword' | 'guestsAllowed' | 'adult'>;
+
+/** Your own standing first, then the terms of entry, which mean nothing once a room has closed. */
+export function badgesOf(room: Badged): RoomBadge[] {
+  const open = room.state === 'open';
+  const kinds: (Kind | false | null)[] = [
+    room.myRole,
+    !open && 'closed',
+    open && room.hasPassword && 'password',
+    open && room.guestsAllowed && room.myRole !== 'guest' && 'guests',
+    room.adult && 'adult',
+  ];
+  return kinds.flatMap((kind) => (kind ? { kind, label: t(`rooms.badges.${kind}`), ...LOOKS[kind] } : []));
+}
+
+/** For a label that is read out, where "Guests" alone would say too little. */
+export const spokenBadges = (room: Badged): string[] =>
+  badgesOf(room).map(({ kind }) => t(`rooms.spokenBadges.${kind}`));
+
+export function roomIcon({ myRole, hasPassword }: Pick<Room, 'myRole' | 'hasPassword'>): Glyph {
+  if (myRole) return myRole === 'creator' ? 'star' : 'checkmark';
+  return hasPassword ? 'lock-closed' : 'chatbubbles';
+}
