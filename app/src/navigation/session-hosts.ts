@@ -1,11 +1,9 @@
 // Each export is a component with no props that stays mounted while an active account is signed in.
 
-// nearby: position tracking
+export { PositionTracking } from '@/shared/position';
 
 // join: rooms
 
 // chat: outbox, profile sheet
 
 // rewards
-
-export {};
