@@ -1,7 +1,8 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useState, type ReactElement, type Ref } from 'react';
+import { useState, type PropsWithChildren, type ReactElement, type Ref } from 'react';
 import { View } from 'react-native';
 import { BREAKPOINTS, useLayout } from './use-layout';
+import { useReadingOrder } from './use-reading-order';
 
 const PAGE_PADDING = 16;
 
@@ -17,6 +18,15 @@ export type CardListProps<Item> = Omit<FlashListProps<Item>, 'renderItem' | 'num
   endSpace?: number;
   ref?: Ref<FlashListRef<Item>>;
 };
+
+function Cell({ index, padding, children }: PropsWithChildren<{ index: number; padding: number }>) {
+  const ref = useReadingOrder(index);
+  return (
+    <View ref={ref} className="grow" style={{ padding }}>
+      {children}
+    </View>
+  );
+}
 
 /** The app's one list: virtualised cards in as many columns as the width it is given holds. */
 export function CardList<Item>(props: CardListProps<Item>) {
@@ -43,9 +53,9 @@ export function CardList<Item>(props: CardListProps<Item>) {
           paddingBottom: endSpace,
         }}
         renderItem={({ item, index }) => (
-          <View className="grow" style={{ padding: gap / 2 }}>
+          <Cell index={index} padding={gap / 2}>
             {renderItem(item, index)}
-          </View>
+          </Cell>
         )}
       />
     </View>
