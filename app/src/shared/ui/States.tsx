@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { failedWith } from '../api/api-error';
 import { errorText, useTranslation } from '../i18n';
@@ -7,12 +7,18 @@ import { Button, type ButtonProps } from './Button';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
 
-type EmptyStateProps = { icon: Glyph; title: string; line?: string; action?: ButtonProps; testID?: string };
+type EmptyStateProps = {
+  icon: Glyph | ReactElement;
+  title: string;
+  line?: string;
+  action?: ButtonProps;
+  testID?: string;
+};
 
 export function EmptyState({ icon, title, line, action, testID }: EmptyStateProps) {
   return (
     <View testID={testID} className="grow items-center justify-center gap-2 px-6 py-8">
-      <Icon name={icon} size={48} color="quiet" />
+      {typeof icon === 'string' ? <Icon name={icon} size={48} color="quiet" /> : icon}
       <Text role="heading" variant="title" className="mt-1 max-w-[420px] text-center">
         {title}
       </Text>
