@@ -1,0 +1,224 @@
+import { METRES_PER_DEGREE, MINUTE, SECOND } from '@hereabouts/contract';
+import * as Location from 'expo-location';
+import { AppState, Platform } from 'react-native';
+import { ApiError, call, queryClient, queryKeys } from '../api';
+import { ask, onConnected } from '../realtime';
+import { pingNow, startPinging, withFreshPing } from './pings';
+import { usePosition } from './position-store';
+import { askForLocation, findAgain, FIND_WITHIN, NoFixError, startTracking } from './tracking';
+
+jest.mock('expo-location');
+jest.mock('../realtime', () => ({ ask: jest.fn(), onConnected: jest.fn() }));
+jest.mock('../api/client', () => ({ call: jest.fn() }));
+
+const GRANTED = { granted: true, status: 'granted' };
+const never = () => new Promise(() => {});
+const pass = (time = 0) => jest.advanceTimersByTimeAsync(time);
+const status = () => usePosition.getState().status;
+const located = (north, { accuracy = 10, age = 0, mocked = false } = {}) => ({
+  coords: { latitude: north / METRES_PER_DEGREE, longitude: 0, accuracy },
+  timestamp: Date.now() - age,
+  mocked,
+});
+/** Metres north, for each ping sent over the socket. */
+const pinged = () => ask.mock.calls.map(([, fix]) => Math.round(fix.lat * METRES_PER_DEGREE));
+
+let watches, stops, onAppState;
+const report = (location) => {
+  for (const watch of watches) watch.onLocation(location);
+  return pass();
+};
+const setAppState = (state) => {
+  AppState.currentState = state;
+  onAppState(state);
+  return pass();
+};
+function start() {
+  stops = [startPinging(), startTracking()];
+  return pass();
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.clearAllMocks();
+  watches = new Set();
+  AppState.currentState = 'active';
+  jest.spyOn(AppState, 'addEventListener').mockImplementation((_, handler) => {
+    onAppState = handler;
+    return { remove() {} };
+  });
+  ask.mockResolvedValue({ rooms: [] });
+  call.mockRejectedValue(new ApiError('offline'));
+  onConnected.mockReturnValue(() => {});
+  Location.hasServicesEnabledAsync.mockResolvedValue(true);
+  Location.getForegroundPermissionsAsync.mockResolvedValue(GRANTED);
+  Location.getCurrentPositionAsync.mockImplementation(async () => located(0));
+  Location.watchPositionAsync.mockImplementation(async (_, onLocation, onError) => {
+    const watch = { onLocation, onError };
+    watches.add(watch);
+    return { remove: () => watches.delete(watch) };
+  });
+});
+
+afterEach(() => {
+  stops.forEach((stop) => stop());
+  queryClient.clear();
+  global.__DEV__ = true;
+  jest.useRealTimers();
+});
+
+describe('permission', () => {
+  test("the system's question waits until the user asks for it", async () => {
+    Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: false, status: 'undetermined' });
+    Location.requestForegroundPermissionsAsync.mockResolvedValue(GRANTED);
+    await start();
+    await pass(2 * MINUTE);
+    expect(status()).toBe('unasked');
+    expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+    expect(watches.size).toBe(0);
+
+    expect(await askForLocation()).toBe(true);
+    await pass();
+    expect([status(), pinged()]).toEqual(['ready', [0]]);
+  });
+
+  test('a change made in the settings is noticed on coming back', async () => {
+    await start();
+    await setAppState('background');
+    Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: false, status: 'denied' });
+    await setAppState('active');
+    expect(usePosition.getState()).toMatchObject({ status: 'denied', fix: null });
+    await expect(pingNow()).rejects.toBeInstanceOf(NoFixError);
+  });
+
+  test('services that are off are told apart from a refusal', async () => {
+    Location.hasServicesEnabledAsync.mockResolvedValue(false);
+    Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: false, status: 'denied' });
+    await start();
+    expect(status()).toBe('servicesOff');
+  });
+
+  test('approximate permission is noticed', async () => {
+    const detail = Platform.select({ ios: { accuracy: 'reduced' }, android: { accuracy: 'coarse' } });
+    Location.getForegroundPermissionsAsync.mockResolvedValue({ ...GRANTED, [Platform.OS]: detail });
+    await start();
+    expect(status()).toBe('approximate');
+  });
+});
+
+describe('fixes', () => {
+  test('a vague fix is weak, and one with no accuracy is not', async () => {
+    await start();
+    await report(located(0, { accuracy: 400 }));
+    expect(status()).toBe('weak');
+    await report(located(0, { accuracy: null }));
+    expect(status()).toBe('ready');
+  });
+
+  test('a search that hangs times out, and can be started again', async () => {
+    Location.getCurrentPositionAsync.mockImplementationOnce(never);
+    await start();
+    expect(status()).toBe('finding');
+    await pass(FIND_WITHIN);
+    expect(status()).toBe('timedOut');
+    await findAgain();
+    expect(status()).toBe('ready');
+  });
+
+  test('a remembered fix from an hour ago is neither shown nor sent', async () => {
+    Location.getCurrentPositionAsync.mockImplementation(never);
+    await start();
+    await report(located(5000, { age: 60 * MINUTE }));
+    expect([status(), pinged()]).toEqual(['finding', []]);
+  });
+
+  test('a release build sends no mocked fix, and says why', async () => {
+    global.__DEV__ = false;
+    Location.getCurrentPositionAsync.mockImplementation(async () => located(0, { mocked: true }));
+    await start();
+    await pass(3 * MINUTE);
+    expect([status(), pinged()]).toEqual(['mocked', []]);
+  });
+
+  test('there is one watch, and none in the background', async () => {
+    await start();
+    await Promise.all([findAgain(), pingNow(), setAppState('active')]);
+    expect(watches.size).toBe(1);
+    await setAppState('background');
+    expect(watches.size).toBe(0);
+  });
+
+  test('a watch that an error has ended is replaced', async () => {
+    await start();
+    const [ended] = watches;
+    ended.onError('Location is unavailable');
+    await pass(MINUTE);
+    expect([watches.size, watches.has(ended)]).toEqual([1, false]);
+  });
+});
+
+describe('pings', () => {
+  test('a still phone pings once a minute, each time from a new fix', async () => {
+    await start();
+    await pass(3 * MINUTE);
+    expect(pinged()).toEqual([0, 0, 0, 0]);
+    expect(Location.getCurrentPositionAsync).toHaveBeenCalledTimes(4);
+  });
+
+  test('when no new fix comes, the old one is not sent again', async () => {
+    await start();
+    Location.getCurrentPositionAsync.mockImplementation(never);
+    await pass(5 * MINUTE);
+    expect([status(), pinged()]).toEqual(['timedOut', [0]]);
+  });
+
+  test('moving 50 m from the last ping sends another', async () => {
+    await start();
+    for (const north of [20, 49, 51, 90, 102]) await report(located(north));
+    expect(pinged()).toEqual([0, 51, 102]);
+  });
+
+  test('nothing is sent from the background, and coming back pings at once', async () => {
+    await start();
+    await setAppState('background');
+    await pass(10 * MINUTE + SECOND);
+    expect(pinged()).toEqual([0]);
+    await setAppState('active');
+    expect(pinged()).toEqual([0, 0]);
+  });
+
+  test('pings that failed offline are not replayed: a new connection gets the position of that moment', async () => {
+    ask.mockRejectedValue(new ApiError('offline'));
+    await start();
+    await report(located(100));
+    await pass(30 * SECOND);
+
+    ask.mockClear().mockResolvedValue({ rooms: [] });
+    Location.getCurrentPositionAsync.mockImplementation(async () => located(300));
+    onConnected.mock.calls[0][0]();
+    await pass(20 * SECOND);
+    expect(pinged()).toEqual([300]);
+  });
+
+  test("a reply updates the user's standing in the cached rooms", async () => {
+    const room = { id: 'a', name: 'Main Stage', inside: true, closesAt: null, lastSeq: 3 };
+    const standing = { inside: false, closesAt: '2030-01-01T00:15:00.000Z' };
+    queryClient.setQueryData(queryKeys.room('a'), room);
+    queryClient.setQueryData(queryKeys.myRooms, { rooms: [room] });
+    ask.mockResolvedValue({ rooms: [{ roomId: 'a', lastSeq: 9, ...standing }] });
+    await start();
+    expect(queryClient.getQueryData(queryKeys.room('a'))).toEqual({ ...room, ...standing });
+    expect(queryClient.getQueryData(queryKeys.myRooms)).toEqual({ rooms: [{ ...room, ...standing }] });
+  });
+
+  test.each([
+    ['position_stale', 2],
+    ['outside', 1],
+  ])('an action refused with %s runs %i time(s) in all', async (code, runs) => {
+    await start();
+    const action = jest.fn().mockRejectedValue(new ApiError(code));
+    await expect(withFreshPing(action)).rejects.toMatchObject({ code });
+    expect(action).toHaveBeenCalledTimes(runs);
+    expect(pinged()).toHaveLength(runs);
+  });
+});
