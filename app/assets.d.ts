@@ -7,3 +7,8 @@ declare module '*.woff2' {
   const url: string;
   export default url;
 }
+
+declare module '*.png' {
+  const asset: number;
+  export default asset;
+}

@@ -7,3 +7,5 @@ export { PositionTracking } from '@/shared/position';
 // chat: outbox, profile sheet
 
 // rewards
+
+export { InboxUpdates } from '@/features/inbox/api/InboxUpdates';

@@ -9,3 +9,8 @@
 // export { RoomInfoScreen as RoomInfo } from '@/features/room-info/RoomInfoScreen';
 
 export { Tabs } from './Tabs';
+export { InboxScreen as Inbox } from '@/features/inbox/InboxScreen';
+export { PreferencesScreen as Preferences } from '@/features/preferences/PreferencesScreen';
+export { BlockedUsersScreen as BlockedUsers } from '@/features/preferences/BlockedUsersScreen';
+export { SupportScreen as Support } from '@/features/preferences/SupportScreen';
+export { DeleteAccountScreen as DeleteAccount } from '@/features/preferences/DeleteAccountScreen';

@@ -40,7 +40,8 @@ export function Button({
   ...rest
 }: ButtonProps) {
   const { colors } = useTheme();
-  const { box, ink } = LOOKS[rest.disabled ? 'disabled' : variant];
+  const box = LOOKS[rest.disabled && variant !== 'ghost' ? 'disabled' : variant].box;
+  const ink = LOOKS[rest.disabled ? 'disabled' : variant].ink;
   return (
     <Touchable
       aria-busy={busy}

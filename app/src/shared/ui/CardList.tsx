@@ -14,6 +14,8 @@ export type CardListProps<Item> = Omit<FlashListProps<Item>, 'renderItem' | 'num
   /** A number, or a function of the list's own width. By default 1, 2 from 600 and 3 from 1,180. */
   columns?: number | ((width: number) => number);
   gap?: number;
+  /** Room above the first row. */
+  topSpace?: number;
   /** Room under the last row, for a floating button or a pinned bar. */
   endSpace?: number;
   ref?: Ref<FlashListRef<Item>>;
@@ -30,7 +32,7 @@ function Cell({ index, padding, children }: PropsWithChildren<{ index: number; p
 
 /** The app's one list: virtualised cards in as many columns as the width it is given holds. */
 export function CardList<Item>(props: CardListProps<Item>) {
-  const { renderItem, columns = usualColumns, gap = 8, endSpace = 12, ...list } = props;
+  const { renderItem, columns = usualColumns, gap = 8, topSpace = gap, endSpace = 12, ...list } = props;
   const window = useLayout();
   const [measured, setMeasured] = useState<number>();
   const count = typeof columns === 'number' ? columns : columns(measured ?? window.width);
@@ -49,7 +51,7 @@ export function CardList<Item>(props: CardListProps<Item>) {
         numColumns={count}
         contentContainerStyle={{
           paddingHorizontal: PAGE_PADDING - gap / 2,
-          paddingTop: gap / 2,
+          paddingTop: topSpace - gap / 2,
           paddingBottom: endSpace,
         }}
         renderItem={({ item, index }) => (

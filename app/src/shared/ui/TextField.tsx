@@ -85,6 +85,8 @@ export function TextField({
           maxFontSizeMultiplier={2}
           secureTextEntry={password && !revealed}
           {...(password && VERBATIM)}
+          // React Native for the web knows only the older name for this.
+          blurOnSubmit={input.submitBehavior === 'submit' ? false : undefined}
           {...described}
           {...input}
           onFocus={(event) => {

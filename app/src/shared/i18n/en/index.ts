@@ -1,6 +1,8 @@
 export { common, errors, time } from './common';
+// Unicode CLDR's names, as Node's Intl.DisplayNames gives them. Hermes has no such API.
+export { default as countries } from './countries.json';
 
-// export { signIn } from './sign-in';
+export { signIn } from './sign-in';
 
 // export { nearby } from './nearby';
 
@@ -22,8 +24,8 @@ export { rooms } from './rooms';
 
 // export { rewards } from './rewards';
 
-// export { inbox } from './inbox';
+export { inbox } from './inbox';
 
-// export { preferences } from './preferences';
+export { preferences } from './preferences';
 
 export { PROBLEMS as problems } from '@hereabouts/contract';

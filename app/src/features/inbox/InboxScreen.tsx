@@ -1,0 +1,67 @@
+import type { InboxEntry } from '@hereabouts/contract';
+import { useMutation } from '@tanstack/react-query';
+import { call, useInbox } from '@/shared/api';
+import { errorText, useTranslation } from '@/shared/i18n';
+import { useStack } from '@/shared/routes';
+import { Button, CardList, EmptyState, Header, OfflineBanner, QueryState, Screen, toast } from '@/shared/ui';
+import { refreshInbox } from './api/InboxUpdates';
+import { subjectOf } from './model/entries';
+import { EntryRow } from './ui/EntryRow';
+
+export function InboxScreen() {
+  const { t } = useTranslation();
+  const stack = useStack();
+  const query = useInbox();
+  const markRead = useMutation({
+    mutationFn: (body: { ids?: string[] }) => call('readInbox', { body }),
+    onSuccess: refreshInbox,
+  });
+
+  function open(entry: InboxEntry) {
+    if (!entry.read) markRead.mutate({ ids: [entry.id] });
+    const subject = subjectOf(entry);
+    if (subject?.screen === 'Achievements') {
+      stack.popTo('Tabs', { screen: 'Achievements', params: { achievementId: subject.achievementId } });
+    } else if (subject) {
+      stack.navigate(subject.screen, { roomId: subject.roomId });
+    }
+  }
+
+  const readAll = Boolean(query.data?.unread) && (
+    <Button
+      variant="ghost"
+      size="small"
+      label={t('inbox.readAll')}
+      onPress={() => markRead.mutate({}, { onError: (error) => toast(errorText(error)) })}
+    />
+  );
+
+  return (
+    <Screen header={<Header title={t('common.inbox')} actions={readAll} />}>
+      <OfflineBanner className="mx-4 mt-3" />
+      <QueryState query={query}>
+        {({ entries }) =>
+          entries.length === 0 ? (
+            <EmptyState
+              icon="notifications-outline"
+              title={t('inbox.empty')}
+              line={t('inbox.emptyLine')}
+              action={{
+                label: t('inbox.chooseNotices'),
+                variant: 'secondary',
+                onPress: () => stack.navigate('Preferences'),
+              }}
+            />
+          ) : (
+            <CardList
+              topSpace={12}
+              data={entries}
+              keyExtractor={({ id }) => id}
+              renderItem={(entry) => <EntryRow entry={entry} onPress={() => open(entry)} />}
+            />
+          )
+        }
+      </QueryState>
+    </Screen>
+  );
+}

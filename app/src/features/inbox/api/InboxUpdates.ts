@@ -1,0 +1,12 @@
+import { useEffect } from 'react';
+import { queryClient, queryKeys } from '@/shared/api';
+import { onConnected, useServerEvent } from '@/shared/realtime';
+
+export const refreshInbox = () => queryClient.invalidateQueries({ queryKey: queryKeys.inbox });
+
+/** Keeps the bell's count current for the whole session. */
+export function InboxUpdates() {
+  useServerEvent('inbox:changed', refreshInbox);
+  useEffect(() => onConnected(refreshInbox), []);
+  return null;
+}

@@ -1,0 +1,83 @@
+import { LIMITS } from '@hereabouts/contract';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import { useForm, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import { call, failedWith, queryClient, queryKeys, type Input } from '@/shared/api';
+import { errorText, useTranslation } from '@/shared/i18n';
+import { signOut, updateMe } from '@/shared/session';
+import { Banner, Button, FormField, haptics, Icon, showProblems } from '@/shared/ui';
+import { AvatarEditor } from '../preferences/ui/AvatarEditor';
+import { useUsernameCheck } from './api/use-username-check';
+import { profileForm } from './model/profile-form';
+import { EntryPage } from './ui/EntryPage';
+import { StepTitle } from './ui/StepTitle';
+
+export function ProfileSetupScreen() {
+  const { t } = useTranslation();
+  const { control, handleSubmit, setError, setFocus, formState } = useForm({
+    resolver: zodResolver(profileForm),
+    defaultValues: { username: '', birthYear: '' },
+    mode: 'onTouched',
+  });
+  const check = useUsernameCheck(useWatch({ control, name: 'username' }));
+
+  const save = useMutation({
+    mutationFn: (body: Input<'setProfile'>['body']) => call('setProfile', { body }),
+    onSuccess(me) {
+      haptics.success();
+      updateMe(me);
+    },
+    onError(error) {
+      if (failedWith(error, 'username_taken'))
+        setError('username', { message: 'username_taken' }, { shouldFocus: true });
+      else if (!showProblems(error, setError, ['username', 'birthYear']))
+        setError('root', { message: errorText(error) });
+      // The profile may be set already, by a try whose answer was lost or on another device.
+      void queryClient.invalidateQueries({ queryKey: queryKeys.me });
+    },
+  });
+  const submit = handleSubmit((profile) => save.isPending || save.mutate(profile));
+
+  return (
+    <EntryPage>
+      <StepTitle title={t('signIn.profileTitle')} line={t('signIn.profileLine')} />
+      <AvatarEditor />
+      <FormField
+        control={control}
+        name="username"
+        testID="username-input"
+        label={t('signIn.username')}
+        hint={check.free ? t('signIn.usernameFree', { name: check.free }) : t('signIn.usernameHint', LIMITS.username)}
+        error={check.problem}
+        trailing={
+          check.free && (
+            <View className="pr-4">
+              <Icon name="checkmark-circle" color="successText" />
+            </View>
+          )
+        }
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoComplete="off"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('birthYear')}
+      />
+      <FormField
+        control={control}
+        name="birthYear"
+        testID="birth-year-input"
+        label={t('signIn.birthYear')}
+        placeholder={t('signIn.birthYearPlaceholder')}
+        hint={t('signIn.birthYearHint')}
+        inputMode="numeric"
+        autoComplete="birthdate-year"
+        onSubmitEditing={() => submit()}
+      />
+      {formState.errors.root?.message && <Banner tone="error" text={formState.errors.root.message} />}
+      <Button size="large" label={t('signIn.continue')} busy={save.isPending} onPress={submit} />
+      <Button variant="ghost" size="small" className="-my-2" label={t('signIn.otherNumber')} onPress={signOut} />
+    </EntryPage>
+  );
+}

@@ -1,0 +1,110 @@
+import { codeInput, LIMITS, SECOND } from '@hereabouts/contract';
+import { useMutation } from '@tanstack/react-query';
+import { parsePhoneNumberFromString } from 'libphonenumber-js';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { call, failedWith, useHostSettings } from '@/shared/api';
+import { countdownText, errorText, useTranslation } from '@/shared/i18n';
+import { beginSession } from '@/shared/session';
+import { Banner, Button, haptics, TextField, toast, useCountdown } from '@/shared/ui';
+import { digitsOfCode } from '../model/typed-code';
+import { StepTitle } from './StepTitle';
+
+/** Long enough for a text to arrive, as a number gets only a few a day. */
+const RESEND_AFTER = 30;
+
+const secondsFromNow = (seconds: number) => Date.now() + seconds * SECOND;
+
+export function CodeStep({ phone, onChangeNumber }: { phone: string; onChangeNumber: () => void }) {
+  const { t } = useTranslation();
+  const testCode = useHostSettings().data?.testCode;
+  const [code, setCode] = useState('');
+  const [problem, setProblem] = useState<string>();
+  const [lockedUntil, setLockedUntil] = useState<number>();
+  const [resendAt, setResendAt] = useState(() => secondsFromNow(RESEND_AFTER));
+  const lockLeft = useCountdown(lockedUntil);
+  const resendLeft = useCountdown(resendAt);
+
+  function showFailure(error: unknown) {
+    haptics.error();
+    if (failedWith(error, 'locked', 'wrong_code')) setCode('');
+    if (failedWith(error, 'locked') && error.retryAfter) return setLockedUntil(secondsFromNow(error.retryAfter));
+    const count = failedWith(error, 'wrong_code') ? error.triesLeft : undefined;
+    setProblem(count ? t('signIn.wrongCode', { count }) : errorText(error));
+  }
+
+  const verify = useMutation({
+    mutationFn: async (digits: string) => beginSession(await call('verifyCode', { body: { phone, code: digits } })),
+    onSuccess: haptics.success,
+    onError: showFailure,
+  });
+  const resend = useMutation({
+    mutationFn: () => call('requestCode', { body: { phone } }),
+    onSuccess() {
+      setProblem(undefined);
+      setResendAt(secondsFromNow(RESEND_AFTER));
+      toast(t('signIn.resent'));
+    },
+    onError: showFailure,
+  });
+
+  function submit(digits: string) {
+    if (verify.isPending || lockLeft > 0) return;
+    if (codeInput.safeParse(digits).success) verify.mutate(digits);
+    else setProblem('code_digits');
+  }
+
+  function type(text: string) {
+    const digits = digitsOfCode(text);
+    setCode(digits);
+    setProblem(undefined);
+    if (digits.length >= LIMITS.code.digits && digits !== code) submit(digits);
+  }
+
+  const shownPhone = parsePhoneNumberFromString(phone)?.formatInternational() ?? phone;
+  return (
+    <>
+      <StepTitle title={t('signIn.codeTitle')} line={t('signIn.codeSentTo', { phone: shownPhone })} />
+      {testCode && <Banner icon="flask-outline" text={t('signIn.testCode', { code: testCode })} />}
+      <TextField
+        testID="code-input"
+        label={t('signIn.code')}
+        error={problem}
+        value={code}
+        onChangeText={type}
+        onSubmitEditing={() => submit(code)}
+        submitBehavior="submit"
+        autoFocus
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        style={{ fontSize: 22, letterSpacing: 6, textAlign: 'center' }}
+      />
+      {lockLeft > 0 && (
+        <Banner
+          tone="error"
+          icon="time-outline"
+          text={t('signIn.locked')}
+          detail={t('signIn.lockedFor', { time: countdownText(lockLeft) })}
+        />
+      )}
+      <Button
+        size="large"
+        label={t('signIn.verify')}
+        busy={verify.isPending}
+        disabled={lockLeft > 0}
+        onPress={() => submit(code)}
+      />
+      <View className="-my-2 flex-row flex-wrap justify-between">
+        <Button variant="ghost" size="small" label={t('signIn.changeNumber')} onPress={onChangeNumber} />
+        <Button
+          variant="ghost"
+          size="small"
+          label={resendLeft > 0 ? t('signIn.resendIn', { time: countdownText(resendLeft) }) : t('signIn.resend')}
+          disabled={resendLeft > 0}
+          busy={resend.isPending}
+          onPress={() => resend.mutate()}
+        />
+      </View>
+    </>
+  );
+}

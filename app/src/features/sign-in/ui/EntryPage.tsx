@@ -1,0 +1,49 @@
+import { clsx } from 'clsx';
+import { LinearGradient } from 'expo-linear-gradient';
+import { useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from '@/shared/theme';
+import { Card, useLayout } from '@/shared/ui';
+
+/** The page around each step of signing in: a card under a hero, or beside it in a wide window. */
+export function EntryPage({ hero, children }: PropsWithChildren<{ hero?: ReactNode }>) {
+  const { colors } = useTheme();
+  const { compact, wide } = useLayout();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const scroller = useRef<ScrollView>(null);
+  const height = useRef(0);
+
+  return (
+    <KeyboardAvoidingView behavior="padding" className="flex-1">
+      <View aria-hidden className="absolute inset-0 overflow-hidden">
+        <LinearGradient colors={[colors.tint, colors.page]} locations={[0, 0.7]} style={StyleSheet.absoluteFill} />
+        <View className="absolute -left-16 -top-12 h-72 w-72 rounded-full bg-brand/10" />
+        <View className="absolute -right-20 top-[18%] h-60 w-60 rounded-full bg-accent/10" />
+      </View>
+      <ScrollView
+        ref={scroller}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{
+          flexGrow: 1,
+          paddingTop: top,
+          paddingBottom: bottom,
+          paddingLeft: left,
+          paddingRight: right,
+        }}
+        onLayout={({ nativeEvent: { layout } }) => {
+          // When the keyboard takes room, the hero gives way, so that the field and its button stay in view.
+          if (hero && layout.height < height.current) scroller.current?.scrollToEnd({ animated: false });
+          height.current = layout.height;
+        }}
+      >
+        <View className={clsx('grow items-center justify-center p-4', wide ? 'flex-row gap-20' : 'gap-8')}>
+          {hero && <View className={clsx('max-w-[380px] shrink justify-center', compact && 'grow pt-6')}>{hero}</View>}
+          <Card padded={false} className="w-full max-w-[440px] gap-4 p-5">
+            {children}
+          </Card>
+        </View>
+      </ScrollView>
+    </KeyboardAvoidingView>
+  );
+}

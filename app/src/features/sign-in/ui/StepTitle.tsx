@@ -1,0 +1,13 @@
+import { View } from 'react-native';
+import { Text } from '@/shared/ui';
+
+export function StepTitle({ title, line }: { title: string; line: string }) {
+  return (
+    <View className="gap-1">
+      <Text role="heading" variant="headlineSmall">
+        {title}
+      </Text>
+      <Text color="quiet">{line}</Text>
+    </View>
+  );
+}
