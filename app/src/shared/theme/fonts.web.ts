@@ -2,14 +2,39 @@ import { Asset } from 'expo-asset';
 import bold from 'pretendard/dist/web/static/woff2-subset/Pretendard-Bold.subset.woff2';
 import regular from 'pretendard/dist/web/static/woff2-subset/Pretendard-Regular.subset.woff2';
 import semibold from 'pretendard/dist/web/static/woff2-subset/Pretendard-SemiBold.subset.woff2';
+import slice71 from 'pretendard/dist/web/variable/woff2-dynamic-subset/PretendardVariable.subset.71.woff2';
+import slice86 from 'pretendard/dist/web/variable/woff2-dynamic-subset/PretendardVariable.subset.86.woff2';
+import slice87 from 'pretendard/dist/web/variable/woff2-dynamic-subset/PretendardVariable.subset.87.woff2';
+import slice88 from 'pretendard/dist/web/variable/woff2-dynamic-subset/PretendardVariable.subset.88.woff2';
+import slice91 from 'pretendard/dist/web/variable/woff2-dynamic-subset/PretendardVariable.subset.91.woff2';
 import { FONT_FAMILIES, type FontWeight } from './typography';
+
+/** Latin, Greek, Cyrillic, symbols and Hangul: 270 KB a weight, fetched only for a character that no slice has. */
+const WHOLE_RANGE = 'U+21-52F, U+2010-2027, U+20A0-22FF, U+AC00-D7A3';
+const WEIGHTS = [
+  { family: FONT_FAMILIES.regular, weight: '400', whole: regular },
+  { family: FONT_FAMILIES.semibold, weight: '600', whole: semibold },
+  { family: FONT_FAMILIES.bold, weight: '700', whole: bold },
+];
+
+/** Slices of 20 to 40 KB that serve every weight and cover the app's own text. The ranges are from Pretendard's CSS. */
+const SLICES = [
+  [slice71, 'U+2018-2019'],
+  [slice86, 'U+3C-3D, U+2026'],
+  [slice87, 'U+23, U+25, U+5F'],
+  [slice88, 'U+26, U+2B, U+3E, U+40, U+7E'],
+  [slice91, 'U+20-22, U+27-2A, U+2C-3B, U+3F, U+41-5D, U+61-7B, U+7D, U+A0, U+B7, U+2013-2014, U+201C-201D'],
+] as const;
 
 export const fontFamily = (weight: FontWeight): string => `${FONT_FAMILIES[weight]}, system-ui, sans-serif`;
 
 /** Returns at once: on a weak network, text shows in the system font until these arrive. */
 export async function loadFonts(): Promise<void> {
-  for (const [weight, file] of Object.entries({ regular, semibold, bold })) {
-    const source = `url("${Asset.fromModule(file).uri}")`;
-    document.fonts.add(new FontFace(FONT_FAMILIES[weight as FontWeight], source, { display: 'swap' }));
+  for (const { family, weight, whole } of WEIGHTS) {
+    // Where ranges overlap, the face added last wins.
+    for (const [file, unicodeRange] of [[whole, WHOLE_RANGE] as const, ...SLICES]) {
+      const source = `url("${Asset.fromModule(file).uri}")`;
+      document.fonts.add(new FontFace(family, source, { weight, unicodeRange, display: 'swap' }));
+    }
   }
 }

@@ -1,15 +1,16 @@
 import { DarkTheme, DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme as base, type MD3Theme } from 'react-native-paper';
 import { fontFamily } from './fonts';
 import type { FontWeight } from './typography';
 import type { Theme } from './use-theme';
 
 const font = (weight: FontWeight) => ({ fontFamily: fontFamily(weight), fontWeight: 'normal' as const });
 
+/** Not built on MD3LightTheme or MD3DarkTheme: importing either pulls the whole of Paper into the bundle. */
 export function paperTheme({ dark, colors }: Theme): MD3Theme {
-  const base = dark ? MD3DarkTheme : MD3LightTheme;
   return {
     ...base,
+    dark,
     fonts: configureFonts({ config: font('regular') }),
     colors: {
       ...base.colors,
