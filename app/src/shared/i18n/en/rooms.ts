@@ -24,6 +24,17 @@ export const rooms = {
     guests: 'Guests allowed',
     adult: '18+',
   },
+  position: {
+    finding: 'Finding where you are…',
+    unasked: 'Rooms belong to places, so this needs your location. Nobody else sees it.',
+    off: 'Location is off for Hereabouts.',
+    offInBrowser: 'This browser gives no location. Allow it in the site settings.',
+    timedOut: 'Your position could not be found. Try near a window or outdoors.',
+    mocked: 'A mock location app is in use. Turn it off first.',
+    allow: 'Allow',
+    settings: 'Settings',
+    again: 'Try again',
+  },
   access: {
     who: 'Who can join',
     open: 'Anyone here',
