@@ -12,9 +12,9 @@ export { map } from './map';
 
 export { rooms } from './rooms';
 
-// export { roomPreview } from './room-preview';
+export { roomPreview } from './room-preview';
 
-// export { createRoom } from './create-room';
+export { createRoom } from './create-room';
 
 // export { chat } from './chat';
 

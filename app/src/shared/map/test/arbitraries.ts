@@ -4,13 +4,15 @@ import { movedBy } from '../model/ground';
 
 export const RUNS = { seed: 7, numRuns: 200 };
 
-export const between = (min: number, max: number) => fc.integer({ min: min * 1e4, max: max * 1e4 }).map((value) => value / 1e4);
+export const between = (min: number, max: number) =>
+  fc.integer({ min: min * 1e4, max: max * 1e4 }).map((value) => value / 1e4);
 const longitude = fc.oneof(between(-180, 180), fc.constantFrom(-180, -179.9999, 0, 179.9999, 180));
 
 export const anyPlace = fc.record({ lat: fc.oneof(between(-90, 90), fc.constantFrom(-90, 0, 90)), lng: longitude });
 /** Where there are tiles. */
 export const tiledPlace = fc.record({ lat: between(-84, 84), lng: longitude });
-export const anyOffset = (metres: number) => fc.record({ east: between(-metres, metres), north: between(-metres, metres) });
+export const anyOffset = (metres: number) =>
+  fc.record({ east: between(-metres, metres), north: between(-metres, metres) });
 export const anyScale = between(0.25, 30);
 
 export const roomAt = (id: string, center: LatLng, more = {}) => ({

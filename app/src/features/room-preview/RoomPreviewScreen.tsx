@@ -1,0 +1,97 @@
+import type { Room } from '@hereabouts/contract';
+import { ScrollView, View } from 'react-native';
+import { useTranslation } from '@/shared/i18n';
+import { RoomMap } from '@/shared/map';
+import { usePosition } from '@/shared/position';
+import { useStack, type ScreenProps } from '@/shared/routes';
+import { Header, Screen, useLayout } from '@/shared/ui';
+import { usePreview } from './model/use-preview';
+import { EntryConditions } from './ui/EntryConditions';
+import { JoinBar } from './ui/JoinBar';
+import { NoRoom } from './ui/NoRoom';
+import { RoleMeanings } from './ui/RoleMeanings';
+import { RoomDescription } from './ui/RoomDescription';
+import { RoomFacts } from './ui/RoomFacts';
+import { CreatorRow, RoomHeading } from './ui/RoomHeading';
+
+function BoundaryMap({ room, className }: { room: Room; className: string }) {
+  const me = usePosition((position) => position.fix);
+  return (
+    <View className={`overflow-hidden border-border ${className}`}>
+      <RoomMap still me={me} rooms={[room]} selectedId={room.id} />
+    </View>
+  );
+}
+
+function Details({ room }: { room: Room }) {
+  const { compact, medium } = useLayout();
+  if (medium) {
+    return (
+      <>
+        <BoundaryMap room={room} className="min-h-[160px] grow rounded-lg border" />
+        <RoomHeading room={room} />
+        <View className="flex-row gap-4">
+          <View className="flex-1 gap-3">
+            <CreatorRow room={room} />
+            <RoomFacts room={room} />
+            <RoomDescription room={room} />
+          </View>
+          <View className="flex-1 gap-3">
+            <EntryConditions room={room} />
+            <RoleMeanings room={room} />
+          </View>
+        </View>
+      </>
+    );
+  }
+  return (
+    <>
+      <RoomHeading room={room} />
+      <CreatorRow room={room} />
+      <RoomFacts room={room} />
+      <RoomDescription room={room} />
+      {compact && <BoundaryMap room={room} className="min-h-[160px] grow rounded-lg border" />}
+      <EntryConditions room={room} />
+      <RoleMeanings room={room} />
+    </>
+  );
+}
+
+function RoomPreview({ roomId }: { roomId: string }) {
+  const { t } = useTranslation();
+  const stack = useStack();
+  const { wide } = useLayout();
+  // Chat takes the preview's place, or is returned to if a guest came here from it.
+  const preview = usePreview(roomId, () => stack.popTo('Chat', { roomId }));
+  const { room, joinCase } = preview;
+
+  return (
+    <Screen testID="room-preview" header={<Header title={t('roomPreview.title')} />}>
+      {room && joinCase ? (
+        <View className="flex-1 flex-row">
+          <View className={wide ? 'w-[480px]' : 'flex-1'}>
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerClassName="grow gap-3 px-4 py-3"
+            >
+              <Details room={room} />
+            </ScrollView>
+            <View className="border-t border-border">
+              <View className="w-full max-w-form self-center px-4 py-3">
+                <JoinBar preview={preview} joinCase={joinCase} />
+              </View>
+            </View>
+          </View>
+          {wide && <BoundaryMap room={room} className="flex-1 border-l" />}
+        </View>
+      ) : (
+        <NoRoom query={preview.query} onLeave={() => stack.popTo('Tabs', { screen: 'Nearby' })} />
+      )}
+    </Screen>
+  );
+}
+
+export function RoomPreviewScreen({ route: { params } }: ScreenProps<'RoomPreview'>) {
+  return <RoomPreview key={params.roomId} roomId={params.roomId} />;
+}

@@ -1,0 +1,1 @@
+export { RoomPreviewPanel } from './RoomPreviewPanel';

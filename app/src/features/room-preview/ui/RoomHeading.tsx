@@ -1,0 +1,43 @@
+import type { Room } from '@hereabouts/contract';
+import { View } from 'react-native';
+import { useTranslation } from '@/shared/i18n';
+import { badgesOf, RoomBadges } from '@/shared/rooms';
+import { Avatar, Icon, Text } from '@/shared/ui';
+
+export function RoomHeading({ room, small = false }: { room: Room; small?: boolean }) {
+  return (
+    <View className="gap-1.5">
+      {badgesOf(room).length > 0 && (
+        <View className="flex-row flex-wrap gap-1.5">
+          <RoomBadges room={room} />
+        </View>
+      )}
+      <Text role="heading" aria-level={2} variant={small ? 'titleLarge' : 'headline'}>
+        {room.name}
+      </Text>
+      {room.venue ? (
+        <View className="flex-row items-center gap-1">
+          <Icon name="location-outline" size={16} color="quiet" />
+          <Text color="quiet" className="shrink">
+            {room.venue}
+          </Text>
+        </View>
+      ) : null}
+    </View>
+  );
+}
+
+export function CreatorRow({ room: { creator } }: { room: Room }) {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row items-center gap-3">
+      <Avatar person={creator} size={40} />
+      <View className="flex-1">
+        <Text variant="title">{creator.username}</Text>
+        <Text variant="bodySmall" color="quiet">
+          {t('roomPreview.createdBy')}
+        </Text>
+      </View>
+    </View>
+  );
+}
