@@ -16,7 +16,7 @@ const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '\\.css$': '<rootDir>/test/no-styles.js' },
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '\\.(css|otf)$': '<rootDir>/test/no-asset.js' },
   transformIgnorePatterns: [
     `/node_modules/(?!${UNTRANSPILED.join('|')})`,
     '/node_modules/react-native-reanimated/plugin/',

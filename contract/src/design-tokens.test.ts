@@ -5,7 +5,9 @@ const channels = (hex) => [1, 3, 5].map((start) => parseInt(hex.slice(start, sta
 const over = (top, opacity, bottom) => top.map((value, index) => value * opacity + bottom[index] * (1 - opacity));
 
 function luminance(color) {
-  const [red, green, blue] = color.map((value) => (value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4));
+  const [red, green, blue] = color.map((value) =>
+    value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4,
+  );
   return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
 }
 

@@ -39,15 +39,18 @@ test('a request that was slow to fail takes the token that has already been rene
   expect(exchange).toHaveBeenCalledTimes(1);
 });
 
-test.each(['offline', 'unavailable', 'internal', 'rate_limited'])('a refresh that fails with %s keeps the session', async (code) => {
-  const vault = sharedVault(pair(1));
-  const keeper = await openTab(vault, () => Promise.reject(new ApiError(code)));
-  const refused = jest.fn();
-  keeper.onRefused(refused);
-  await expect(keeper.renew('access-1')).rejects.toMatchObject({ code });
-  expect(refused).not.toHaveBeenCalled();
-  expect(await vault.read()).toEqual(pair(1));
-});
+test.each(['offline', 'unavailable', 'internal', 'rate_limited'])(
+  'a refresh that fails with %s keeps the session',
+  async (code) => {
+    const vault = sharedVault(pair(1));
+    const keeper = await openTab(vault, () => Promise.reject(new ApiError(code)));
+    const refused = jest.fn();
+    keeper.onRefused(refused);
+    await expect(keeper.renew('access-1')).rejects.toMatchObject({ code });
+    expect(refused).not.toHaveBeenCalled();
+    expect(await vault.read()).toEqual(pair(1));
+  },
+);
 
 test('a refused refresh ends the session', async () => {
   const vault = sharedVault(pair(1));

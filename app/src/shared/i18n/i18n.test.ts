@@ -15,7 +15,7 @@ test("a field's problem is told in place of its general code", () => {
   expect(errorText(error)).toBe(PROBLEMS.too_young);
 });
 
-test("a fault in the app never shows its own message", () => {
+test('a fault in the app never shows its own message', () => {
   expect(errorText(new TypeError('x is undefined'))).toBe('Something went wrong. Try again.');
 });
 

@@ -31,7 +31,11 @@ test('a password is never capitalised or corrected, even while shown', () => {
   renderInApp(<TextField label="Password" password value="tent" />);
   expect(screen.getByLabelText('Password').props.secureTextEntry).toBe(true);
   fireEvent.press(screen.getByRole('button', { name: 'Show password' }));
-  expect(screen.getByLabelText('Password').props).toMatchObject({ secureTextEntry: false, autoCapitalize: 'none', autoCorrect: false });
+  expect(screen.getByLabelText('Password').props).toMatchObject({
+    secureTextEntry: false,
+    autoCapitalize: 'none',
+    autoCorrect: false,
+  });
 });
 
 test('a banner is announced once, however often its countdown ticks', () => {

@@ -1,11 +1,21 @@
 import { NOTICE_KINDS } from '@hereabouts/contract';
 import { entryText, subjectOf } from './entries';
 
-const entry = (kind, rest = {}) => ({ kind, room: { id: 'r', name: 'Gate 12' }, actor: null, achievement: null, until: null, ...rest });
-
-test.each(Object.keys(NOTICE_KINDS))('a %s entry reads as a sentence even when its room and person are gone', (kind) => {
-  expect(entryText(entry(kind, { room: null }))).toMatch(/a room|an achievement/);
+const entry = (kind, rest = {}) => ({
+  kind,
+  room: { id: 'r', name: 'Gate 12' },
+  actor: null,
+  achievement: null,
+  until: null,
+  ...rest,
 });
+
+test.each(Object.keys(NOTICE_KINDS))(
+  'a %s entry reads as a sentence even when its room and person are gone',
+  (kind) => {
+    expect(entryText(entry(kind, { room: null }))).toMatch(/a room|an achievement/);
+  },
+);
 
 test('a mute gives its end only while it lasts', () => {
   const muted = entry('muted', { until: new Date(2026, 2, 7, 14, 5).toISOString() });

@@ -15,7 +15,7 @@ export const describeCountry = (code: CountryCode): Country => ({
 export const deviceCountry = (): CountryCode =>
   getLocales()
     .map(({ regionCode }) => regionCode ?? '')
-    .find(isSupportedCountry) ?? 'US';
+    .find((region) => isSupportedCountry(region)) ?? 'US';
 
 const fold = (text: string) => cleanToken(text).normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
 

@@ -4,10 +4,15 @@ import { digitsOfCode } from './typed-code';
 
 jest.mock('expo-localization', () => ({ getLocales: jest.fn() }));
 
-test.each(['123456', '123 456', '123-456', '١٢٣٤٥٦', '１２３４５６', '\u202d123456\u202c', 'Your code is 123456. It lasts 10 minutes.'])(
-  'the code in %j is 123456',
-  (typed) => expect(digitsOfCode(typed)).toBe('123456'),
-);
+test.each([
+  '123456',
+  '123 456',
+  '123-456',
+  '١٢٣٤٥٦',
+  '１２３４５６',
+  '\u202d123456\u202c',
+  'Your code is 123456. It lasts 10 minutes.',
+])('the code in %j is 123456', (typed) => expect(digitsOfCode(typed)).toBe('123456'));
 
 test('a seventh digit is kept, so that it can be pointed out', () => {
   expect(digitsOfCode('1234567')).toBe('1234567');
