@@ -4,7 +4,8 @@ export { PositionTracking } from '@/shared/position';
 
 // join: rooms
 
-// chat: outbox, profile sheet
+export { DeliveryHost } from '@/features/chat/DeliveryHost';
+export { ProfileSheet } from '@/features/people';
 
 // rewards
 

@@ -4,9 +4,9 @@ export { RoomPreviewScreen as RoomPreview } from '@/features/room-preview/RoomPr
 
 export { CreateRoomScreen as CreateRoom } from '@/features/create-room/CreateRoomScreen';
 
-// export { ChatScreen as Chat } from '@/features/chat/ChatScreen';
+export { ChatScreen as Chat } from '@/features/chat/ChatScreen';
 
-// export { RoomInfoScreen as RoomInfo } from '@/features/room-info/RoomInfoScreen';
+export { RoomInfoScreen as RoomInfo } from '@/features/room-info/RoomInfoScreen';
 
 export { Tabs } from './Tabs';
 export { InboxScreen as Inbox } from '@/features/inbox/InboxScreen';

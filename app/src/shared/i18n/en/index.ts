@@ -16,11 +16,11 @@ export { roomPreview } from './room-preview';
 
 export { createRoom } from './create-room';
 
-// export { chat } from './chat';
+export { chat } from './chat';
 
-// export { roomInfo } from './room-info';
+export { roomInfo } from './room-info';
 
-// export { people } from './people';
+export { people } from './people';
 
 // export { rewards } from './rewards';
 

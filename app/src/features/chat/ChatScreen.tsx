@@ -1,0 +1,53 @@
+import { View } from 'react-native';
+import { useRoomHeadcount } from '@/features/room-info/api/use-room-headcount';
+import { RoomInfoPanel } from '@/features/room-info/RoomInfoPanel';
+import { RoomState } from '@/features/room-info/ui/RoomState';
+import { failedWith } from '@/shared/api';
+import { useTranslation } from '@/shared/i18n';
+import { useRoom } from '@/shared/rooms';
+import type { ScreenProps } from '@/shared/routes';
+import { BREAKPOINTS, Header, Screen, useLayout } from '@/shared/ui';
+import { useRoomView } from './api/use-room-view';
+import { ChatFooter } from './ui/ChatFooter';
+import { ChatHeader } from './ui/ChatHeader';
+import { Conversation } from './ui/Conversation';
+
+export function ChatScreen({ route }: ScreenProps<'Chat'>) {
+  const { roomId } = route.params;
+  const { t } = useTranslation();
+  const { wide, width } = useLayout();
+  const query = useRoom(roomId);
+  const hidden = failedWith(query.error, 'not_found');
+  const isMember = Boolean(query.data?.myRole) && !hidden;
+  useRoomView(roomId, isMember);
+  useRoomHeadcount(roomId);
+
+  return (
+    <Screen
+      header={
+        query.data ? <ChatHeader room={query.data} opensInfo={isMember && !wide} /> : <Header title={t('chat.title')} />
+      }
+    >
+      <RoomState query={query}>
+        {(room) => (
+          <View key={room.id} className="flex-1 flex-row">
+            <View className="flex-1">
+              <Conversation room={room} isMember={isMember} />
+              <ChatFooter room={room} hidden={hidden} />
+            </View>
+            {wide && isMember && (
+              <View
+                role="complementary"
+                aria-label={t('roomInfo.title')}
+                className="border-l border-border"
+                style={{ width: width < BREAKPOINTS.roomy ? 360 : 420 }}
+              >
+                <RoomInfoPanel room={room} />
+              </View>
+            )}
+          </View>
+        )}
+      </RoomState>
+    </Screen>
+  );
+}

@@ -1,0 +1,11 @@
+import { useEffect } from 'react';
+import { useServerEvent } from '@/shared/realtime';
+import { accountDelivery } from './api/account-delivery';
+import { recordRemoval } from './model/removals';
+
+/** Opens the outbox at launch, so that what is queued goes out whichever screen is showing. */
+export function DeliveryHost() {
+  useEffect(() => void accountDelivery(), []);
+  useServerEvent('member:removed', ({ roomId, reason }) => recordRemoval(roomId, reason));
+  return null;
+}

@@ -1,0 +1,52 @@
+import type { RoomDetail } from '@hereabouts/contract';
+import { randomUUID } from 'expo-crypto';
+import { call, queryClient, queryKeys } from '@/shared/api';
+import { onPingReply, pingNow } from '@/shared/position';
+import { ask, isConnected, onConnected, onServerEvent } from '@/shared/realtime';
+import { accountStorage, onSignOut } from '@/shared/session';
+import { haptics } from '@/shared/ui';
+import { deviceClock } from '../model/clock';
+import { startDelivery, type Delivery } from '../model/delivery';
+import { recordRemoval } from '../model/removals';
+import type { Outgoing, SendFailure } from '../model/stored-outbox';
+
+let current: Delivery | null = null;
+
+/** A refusal means that the room's banner is out of date. */
+function learnFromRefusal({ roomId }: Outgoing, { code, until }: SendFailure) {
+  haptics.error();
+  const queryKey = queryKeys.room(roomId);
+  if (code === 'banned') recordRemoval(roomId, 'banned');
+  if (code === 'muted' && until) {
+    queryClient.setQueryData<RoomDetail>(queryKey, (room) => room && { ...room, mutedUntil: until });
+  }
+  void queryClient.invalidateQueries({ queryKey });
+}
+
+/** The signed-in account's history and outbox, started on first use. */
+export function accountDelivery(): Delivery {
+  current ??= startDelivery({
+    queryClient,
+    keyOf: queryKeys.messages,
+    fetchPage: (id, query) => call('messages', { params: { id }, query }),
+    send: (payload) => ask('message:send', payload),
+    ping: pingNow,
+    storage: accountStorage,
+    newId: randomUUID,
+    clock: deviceClock,
+    onRefused: learnFromRefusal,
+    isConnected,
+    onConnected,
+    onServerEvent,
+    onPingReply,
+  });
+  return current;
+}
+
+onSignOut(() => {
+  current?.stop();
+  current = null;
+});
+
+/** Starts reading a room's history, so that its chat opens full. It never rejects. */
+export const prefetchHistory = (roomId: string): Promise<void> => accountDelivery().history.prefetch(roomId);

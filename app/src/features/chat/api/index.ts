@@ -1,0 +1,1 @@
+export { prefetchHistory } from './account-delivery';

@@ -1,0 +1,32 @@
+import { useIsFocused } from '@react-navigation/native';
+import { focusManager } from '@tanstack/react-query';
+import { useEffect, useSyncExternalStore } from 'react';
+import { queryClient, queryKeys } from '@/shared/api';
+import { ask, useConnected } from '@/shared/realtime';
+
+const useInForeground = () =>
+  useSyncExternalStore(
+    (onChange) => focusManager.subscribe(onChange),
+    () => focusManager.isFocused(),
+  );
+
+/** A failure needs no handling: it comes with a new socket, which starts with no room in view. */
+const tell = (roomId: string | null) =>
+  void ask('room:view', { roomId }).then(
+    () => queryClient.invalidateQueries({ queryKey: queryKeys.myRooms }),
+    () => undefined,
+  );
+
+/** Tells the server while this chat is being looked at, which clears its unread count and holds back its notices. */
+export function useRoomView(roomId: string, isMember: boolean) {
+  const onScreen = useIsFocused();
+  const inForeground = useInForeground();
+  const connected = useConnected();
+  const viewing = isMember && onScreen && inForeground && connected;
+
+  useEffect(() => {
+    if (!viewing) return;
+    tell(roomId);
+    return () => tell(null);
+  }, [roomId, viewing]);
+}

@@ -1,0 +1,31 @@
+import { useEffect } from 'react';
+import { create } from 'zustand';
+import { accountStorage, onSignOut } from '@/shared/session';
+
+const useDrafts = create<Partial<Record<string, string>>>(() => ({}));
+onSignOut(() => useDrafts.setState({}, true));
+
+const keyOf = (roomId: string) => `draft.${roomId}`;
+/** A draft that cannot be stored still lasts until the app closes. */
+const ignore = () => undefined;
+
+export const draftOf = (roomId: string): string => useDrafts.getState()[roomId] ?? '';
+
+export function setDraft(roomId: string, text: string) {
+  useDrafts.setState({ [roomId]: text });
+  (text ? accountStorage.setItem(keyOf(roomId), text) : accountStorage.removeItem(keyOf(roomId))).catch(ignore);
+}
+
+export const addToDraft = (roomId: string, text: string) =>
+  setDraft(roomId, [draftOf(roomId), text].filter(Boolean).join('\n'));
+
+/** What is typed but not sent in a room, kept across screens and launches. */
+export function useDraft(roomId: string): string {
+  useEffect(() => {
+    accountStorage
+      .getItem(keyOf(roomId))
+      .then((stored) => stored && useDrafts.setState((drafts) => ({ [roomId]: drafts[roomId] ?? stored })))
+      .catch(ignore);
+  }, [roomId]);
+  return useDrafts((drafts) => drafts[roomId] ?? '');
+}

@@ -1,0 +1,40 @@
+import type { RoomDetail } from '@hereabouts/contract';
+import { View } from 'react-native';
+import { useTranslation } from '@/shared/i18n';
+import { useStack } from '@/shared/routes';
+import { Header, Icon, Text, Touchable } from '@/shared/ui';
+
+export function ChatHeader({ room, opensInfo }: { room: RoomDetail; opensInfo: boolean }) {
+  const { t } = useTranslation();
+  const stack = useStack();
+  const members = t('rooms.members', { count: room.memberCount });
+  const standing = room.state === 'closed' ? t('rooms.badges.closed') : room.myRole === 'guest' && t('chat.asGuest');
+
+  const title = (
+    <View className="shrink grow">
+      <Text role={opensInfo ? undefined : 'heading'} variant="title" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+        {room.name}
+      </Text>
+      <Text variant="bodySmall" color="quiet" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+        {[members, standing].filter(Boolean).join(' · ')}
+      </Text>
+    </View>
+  );
+
+  return (
+    <Header>
+      {opensInfo ? (
+        <Touchable
+          aria-label={t('chat.openInfo', { name: room.name, members })}
+          onPress={() => stack.navigate('RoomInfo', { roomId: room.id })}
+          className="min-h-[48px] flex-row items-center gap-2 rounded-md pr-2.5"
+        >
+          {title}
+          <Icon name="information-circle-outline" size={24} />
+        </Touchable>
+      ) : (
+        title
+      )}
+    </Header>
+  );
+}

@@ -1,0 +1,75 @@
+import type { Message } from '@hereabouts/contract';
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useTranslation } from '@/shared/i18n';
+import { Chip } from '@/shared/ui';
+import type { ChatRow } from '../model/chat-rows';
+import { MessageRow } from './MessageRow';
+import { DayPill, LinesNote } from './NoteRows';
+import { OutgoingRow } from './OutgoingRow';
+import { useFollowing } from './use-following';
+
+type Props = {
+  rows: ChatRow[];
+  header: ReactElement;
+  footer: ReactElement;
+  onOpenAuthor: (message: Message) => void;
+  onStartReached?: () => void;
+  /** Called as rows arrive while the reader is at the end. */
+  onFollow: () => void;
+};
+
+const FROM_THE_END = { startRenderingFromBottom: true };
+const keyOf = ({ key }: ChatRow) => key;
+const typeOf = (row: ChatRow) => (row.type === 'text' && row.mine ? 'mine' : row.type);
+
+export function MessageList({ rows, header, footer, onOpenAuthor, onStartReached, onFollow }: Props) {
+  const { t } = useTranslation();
+  const { listProps, away, unseen, follow } = useFollowing(rows, onFollow);
+
+  function renderRow({ item: row }: { item: ChatRow }) {
+    switch (row.type) {
+      case 'day':
+        return <DayPill at={row.at} />;
+      case 'lines':
+        return <LinesNote joined={row.joined} left={row.left} />;
+      case 'text':
+        return <MessageRow row={row} onOpenAuthor={onOpenAuthor} />;
+      case 'outgoing':
+        return <OutgoingRow entry={row.entry} />;
+    }
+  }
+
+  return (
+    <View className="flex-1">
+      <FlashList
+        testID="message-list"
+        // A list of only your own messages has nothing else by which a keyboard could scroll it.
+        tabIndex={0}
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={keyOf}
+        getItemType={typeOf}
+        maintainVisibleContentPosition={FROM_THE_END}
+        onStartReached={onStartReached}
+        onStartReachedThreshold={1}
+        ListHeaderComponent={header}
+        ListFooterComponent={footer}
+        keyboardShouldPersistTaps="handled"
+        {...listProps}
+      />
+      {away && (
+        <View className="absolute inset-x-0 bottom-1 items-center" style={{ pointerEvents: 'box-none' }}>
+          <Chip
+            role="button"
+            icon="arrow-down"
+            selected={unseen > 0}
+            label={unseen > 0 ? t('chat.newMessages', { count: unseen }) : t('chat.latest')}
+            onPress={follow}
+          />
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,30 @@
+import { useLayoutEffect } from 'react';
+import { useLayout } from '@/shared/ui';
+import type { UseComposerInput } from './use-composer-input';
+
+/** Safari ends a composition before the key that confirmed it goes down, and gives only this code as a sign. */
+const IME_KEY_CODE = 229;
+
+function fitToText(field: unknown) {
+  if (!(field instanceof HTMLElement)) return;
+  field.style.height = 'auto';
+  // A screen that is hidden under another measures 0.
+  if (field.scrollHeight > 0) field.style.height = `${field.scrollHeight + field.offsetHeight - field.clientHeight}px`;
+}
+
+/** Grows the text area with its text. Enter sends, unless it has Shift or confirms an input method's word. */
+export const useComposerInput: UseComposerInput = (input, text, send) => {
+  const { width } = useLayout();
+  useLayoutEffect(() => fitToText(input.current), [input, text, width]);
+
+  return {
+    numberOfLines: 1,
+    enterKeyHint: 'send',
+    onKeyPress(event) {
+      const { key, shiftKey, isComposing, keyCode } = event.nativeEvent as KeyboardEvent;
+      if (key !== 'Enter' || shiftKey || isComposing || keyCode === IME_KEY_CODE) return;
+      event.preventDefault();
+      send();
+    },
+  };
+};

@@ -1,0 +1,67 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+import type { ChatRow } from '../model/chat-rows';
+
+/** Within this many points of the end, the reader is still at it. */
+const END_SLACK = 48;
+
+/**
+ * Keeps the list at its end until the reader scrolls back, and then counts what they have not seen. Only a move
+ * upwards ends the following: a tall message or the keyboard also leaves the end out of sight for a moment.
+ */
+export function useFollowing(rows: ChatRow[], onFollow: () => void) {
+  const list = useRef<FlashListRef<ChatRow>>(null);
+  const following = useRef(true);
+  const last = useRef({ offset: 0, height: 0 });
+  const [leftAtSeq, setLeftAtSeq] = useState<number | null>(null);
+
+  const theirSeqs = rows.flatMap((row) => (row.type === 'text' && !row.mine ? row.message.seq : []));
+  const lastQueuedAt = Math.max(0, ...rows.flatMap((row) => (row.type === 'outgoing' ? row.entry.queuedAt : [])));
+
+  function keepAtEnd() {
+    if (following.current) list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+  }
+
+  function follow() {
+    following.current = true;
+    setLeftAtSeq(null);
+    keepAtEnd();
+  }
+
+  function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
+    const offset = nativeEvent.contentOffset.y;
+    const { height } = nativeEvent.contentSize;
+    // When rows above go or shrink, the offset falls by no more than the height does.
+    const movedUp = last.current.offset - offset > Math.max(0, last.current.height - height);
+    last.current = { offset, height };
+    if (height - offset - nativeEvent.layoutMeasurement.height <= END_SLACK) {
+      following.current = true;
+      setLeftAtSeq(null);
+    } else if (movedUp && following.current) {
+      following.current = false;
+      setLeftAtSeq(theirSeqs[theirSeqs.length - 1] ?? 0);
+    }
+  }
+
+  // Your own send takes you to the end, where it appears.
+  const [seenQueuedAt, setSeenQueuedAt] = useState(lastQueuedAt);
+  if (lastQueuedAt > seenQueuedAt) {
+    setSeenQueuedAt(lastQueuedAt);
+    setLeftAtSeq(null);
+  }
+  useEffect(() => {
+    following.current = true;
+    list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+  }, [seenQueuedAt]);
+
+  const onRows = useEffectEvent(() => following.current && onFollow());
+  useEffect(() => void onRows(), [rows]);
+
+  return {
+    listProps: { ref: list, onScroll, onContentSizeChange: keepAtEnd, onLayout: keepAtEnd },
+    away: leftAtSeq !== null,
+    unseen: leftAtSeq === null ? 0 : theirSeqs.filter((seq) => seq > leftAtSeq).length,
+    follow,
+  };
+}

@@ -1,0 +1,56 @@
+import { useState } from 'react';
+import { failedWith } from '@/shared/api';
+import { useTranslation } from '@/shared/i18n';
+import { EmptyState, QueryState, Sheet } from '@/shared/ui';
+import { useProfile } from './api/profile';
+import { closeProfile, useOpenProfile, type ProfileTarget } from './model/open-profile';
+import { ProfileActions } from './ui/ProfileActions';
+import { ProfileFacts } from './ui/ProfileFacts';
+import { BLANK_REPORT, ReportForm, type ReportDraft } from './ui/ReportForm';
+
+/** Mounted once for the session, and opened with `openProfile`. */
+export function ProfileSheet() {
+  const { target } = useOpenProfile();
+  // Held here, so that a stray tap outside the sheet does not lose a half-written report.
+  const [drafts, setDrafts] = useState<Record<string, ReportDraft>>({});
+  if (!target) return null;
+  return (
+    <OpenSheet
+      key={target.userId}
+      target={target}
+      draft={drafts[target.userId] ?? BLANK_REPORT}
+      onDraft={(draft) => setDrafts({ ...drafts, [target.userId]: draft })}
+    />
+  );
+}
+
+type Props = { target: ProfileTarget; draft: ReportDraft; onDraft: (draft: ReportDraft) => void };
+
+function OpenSheet({ target, draft, onDraft }: Props) {
+  const { t } = useTranslation();
+  const query = useProfile(target.userId);
+  const [reporting, setReporting] = useState(false);
+  const name = query.data?.username;
+  const title = name ? t(reporting ? 'people.reportTitle' : 'people.profileOf', { name }) : t('people.profile');
+
+  return (
+    <Sheet open onClose={closeProfile} title={title} hideTitle={!reporting}>
+      {failedWith(query.error, 'not_found') ? (
+        <EmptyState icon="person-outline" title={t('people.gone')} />
+      ) : (
+        <QueryState query={query}>
+          {(profile) =>
+            reporting ? (
+              <ReportForm target={target} draft={draft} onDraft={onDraft} onBack={() => setReporting(false)} />
+            ) : (
+              <>
+                <ProfileFacts profile={profile} />
+                <ProfileActions profile={profile} onReport={() => setReporting(true)} />
+              </>
+            )
+          }
+        </QueryState>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,2 @@
+export { openProfile } from './model/open-profile';
+export { ProfileSheet } from './ProfileSheet';

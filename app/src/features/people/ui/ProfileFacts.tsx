@@ -1,0 +1,50 @@
+import type { PublicProfile } from '@hereabouts/contract';
+import { Image } from 'expo-image';
+import { View } from 'react-native';
+import { serverUrl } from '@/shared/api';
+import { useTranslation } from '@/shared/i18n';
+import { Avatar, Badge, Text } from '@/shared/ui';
+
+const BADGE_SIZE = { width: 48, height: 48 };
+
+const Figure = ({ value, label }: { value: string; label: string }) => (
+  <View accessible className="flex-1 items-center">
+    <Text variant="titleLarge">{value}</Text>
+    <Text variant="bodySmall" color="quiet">
+      {label}
+    </Text>
+  </View>
+);
+
+export function ProfileFacts({ profile }: { profile: PublicProfile }) {
+  const { t, i18n } = useTranslation();
+  const { username, title, points, badges, badgeCount } = profile;
+  return (
+    <View className="gap-4">
+      <View className="items-center gap-2">
+        <Avatar person={profile} size={90} />
+        <Text role="heading" variant="headlineSmall" className="max-w-full text-center">
+          {username}
+        </Text>
+        {title && <Badge tone="warning" icon="trophy" label={t(`people.titles.${title}`)} />}
+      </View>
+      <View className="flex-row items-center rounded-lg bg-sunken py-3">
+        <Figure value={points.toLocaleString(i18n.language)} label={t('people.points', { count: points })} />
+        <View className="h-10 w-px bg-field-border/40" />
+        <Figure value={String(badgeCount)} label={t('people.badges', { count: badgeCount })} />
+      </View>
+      {badges.length > 0 && (
+        <View className="flex-row flex-wrap justify-center gap-y-3">
+          {badges.map(({ id, name, badgeUrl }) => (
+            <View key={id} accessible className="w-1/3 items-center gap-1 px-1">
+              <Image source={{ uri: serverUrl(badgeUrl) }} alt="" style={BADGE_SIZE} />
+              <Text variant="bodySmall" className="text-center">
+                {name}
+              </Text>
+            </View>
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,76 @@
+import { LIMITS, noteInput, REPORT_REASONS, type ReportReason } from '@hereabouts/contract';
+import { useMutation } from '@tanstack/react-query';
+import { View } from 'react-native';
+import { call } from '@/shared/api';
+import { errorText, useTranslation } from '@/shared/i18n';
+import { Banner, Button, Chip, haptics, Text, TextField, toast } from '@/shared/ui';
+import { closeProfile, type ProfileTarget } from '../model/open-profile';
+
+export type ReportDraft = { reason: ReportReason | null; note: string };
+export const BLANK_REPORT: ReportDraft = { reason: null, note: '' };
+
+type Props = { target: ProfileTarget; draft: ReportDraft; onDraft: (draft: ReportDraft) => void; onBack: () => void };
+
+export function ReportForm({ target, draft, onDraft, onBack }: Props) {
+  const { t } = useTranslation();
+  const { userId, roomId, messageId, quote } = target;
+  const { reason } = draft;
+  const note = noteInput.safeParse(draft.note);
+
+  const report = useMutation({
+    mutationFn: (reason: ReportReason) =>
+      call('report', { body: { targetUserId: userId, reason, note: note.data || null, roomId, messageId } }),
+    onError: haptics.error,
+    onSuccess() {
+      haptics.success();
+      toast(t('people.reported'));
+      onDraft(BLANK_REPORT);
+      closeProfile();
+    },
+  });
+
+  return (
+    <>
+      <Text color="quiet">{t(quote ? 'people.reportWithMessage' : 'people.reportLine')}</Text>
+      {quote && (
+        <View className="rounded-md bg-sunken px-3 py-2">
+          <Text numberOfLines={3}>{quote}</Text>
+        </View>
+      )}
+      <View>
+        <Text variant="labelLarge">{t('people.reason')}</Text>
+        <View role="radiogroup" aria-label={t('people.reason')} className="flex-row flex-wrap gap-x-2">
+          {REPORT_REASONS.map((choice) => (
+            <Chip
+              key={choice}
+              role="radio"
+              label={t(`people.reasons.${choice}`)}
+              selected={choice === reason}
+              onPress={() => onDraft({ ...draft, reason: choice })}
+            />
+          ))}
+        </View>
+      </View>
+      <TextField
+        multiline
+        label={t('people.note')}
+        max={LIMITS.reportNote.max}
+        value={draft.note}
+        onChangeText={(text) => onDraft({ ...draft, note: text })}
+        error={note.error?.issues[0]?.message}
+        style={{ maxHeight: 140 }}
+      />
+      {report.error && <Banner tone="error" text={errorText(report.error)} />}
+      <View className="flex-row gap-2">
+        <Button variant="secondary" label={t('common.back')} onPress={onBack} className="flex-1" />
+        <Button
+          label={t(reason ? 'people.sendReport' : 'people.chooseReason')}
+          disabled={!reason || !note.success}
+          busy={report.isPending}
+          onPress={() => reason && report.mutate(reason)}
+          className="flex-[2]"
+        />
+      </View>
+    </>
+  );
+}

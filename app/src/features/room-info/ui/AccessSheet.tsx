@@ -1,0 +1,64 @@
+import { roomTermsInput, type RoomDetail } from '@hereabouts/contract';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { call } from '@/shared/api';
+import { errorText, useTranslation } from '@/shared/i18n';
+import { AccessFields, accessOf, rememberRoom, termsOf, type Access } from '@/shared/rooms';
+import { Banner, Button, haptics, Sheet, Text, toast } from '@/shared/ui';
+
+export function AccessSheet({ room, open, onClose }: { room: RoomDetail; open: boolean; onClose: () => void }) {
+  const { t } = useTranslation();
+  // Edits outlast a stray tap outside the sheet.
+  const [edited, setEdited] = useState<Access | null>(null);
+  const [submitted, setSubmitted] = useState(false);
+  const access = edited ?? accessOf(room);
+  const terms = termsOf(access, room.hasPassword);
+  const problem = roomTermsInput.safeParse(terms).error?.issues[0]?.message;
+
+  const save = useMutation({
+    mutationFn: () => call('changeTerms', { params: { id: room.id }, body: terms }),
+    onError: haptics.error,
+    onSuccess(changed) {
+      rememberRoom(changed);
+      haptics.success();
+      toast(t('roomInfo.access.done'));
+      discard();
+    },
+  });
+
+  function discard() {
+    setEdited(null);
+    setSubmitted(false);
+    onClose();
+  }
+
+  function submit() {
+    setSubmitted(true);
+    if (problem) haptics.error();
+    else save.mutate();
+  }
+
+  return (
+    <Sheet open={open} onClose={onClose} title={t('roomInfo.access.label')}>
+      <Text color="quiet">{t('roomInfo.access.laterJoins')}</Text>
+      <AccessFields
+        value={access}
+        onChange={setEdited}
+        hasPassword={room.hasPassword}
+        passwordError={submitted ? problem : null}
+      />
+      {save.error && <Banner tone="error" text={errorText(save.error)} />}
+      <View className="flex-row gap-2">
+        <Button variant="secondary" label={t('common.cancel')} onPress={discard} className="flex-1" />
+        <Button
+          label={t('common.save')}
+          disabled={!edited}
+          busy={save.isPending}
+          onPress={submit}
+          className="flex-[2]"
+        />
+      </View>
+    </Sheet>
+  );
+}

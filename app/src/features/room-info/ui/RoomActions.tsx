@@ -1,0 +1,78 @@
+import { HOUR, LIMITS, type RoomDetail } from '@hereabouts/contract';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { call } from '@/shared/api';
+import { errorText, useTranslation } from '@/shared/i18n';
+import { rememberRoom } from '@/shared/rooms';
+import { useStack } from '@/shared/routes';
+import { useMe } from '@/shared/session';
+import { Banner, Button } from '@/shared/ui';
+import { useRoomAction } from '../api/use-room-action';
+import { AccessSheet } from './AccessSheet';
+
+const keptHours = LIMITS.closedRoomKeptFor / HOUR;
+
+export function RoomActions({ room }: { room: RoomDetail }) {
+  const { t } = useTranslation();
+  const stack = useStack();
+  const me = useMe();
+  const [editing, setEditing] = useState(false);
+  const { button, error } = useRoomAction(
+    room.id,
+    (name) => name === 'leave' && stack.popTo('Tabs', { screen: 'Nearby' }),
+  );
+  const { id, name } = room;
+  const open = room.state === 'open';
+  const moderates = open && room.myRole === 'creator';
+  const leaving = moderates ? 'leaveAndClose' : open ? 'leave' : 'leaveClosed';
+
+  const close = button({
+    name: 'close',
+    question: {
+      title: t('roomInfo.close.title'),
+      message: t('roomInfo.close.message', { keptHours }),
+      confirmLabel: t('roomInfo.close.label'),
+    },
+    run: () => call('closeRoom', { params: { id } }).then(rememberRoom),
+    done: t('roomInfo.close.done'),
+  });
+  const leave = button({
+    name: 'leave',
+    question: {
+      title: t(`roomInfo.${leaving}.title`),
+      message: t(`roomInfo.${leaving}.message`, { keptHours }),
+      confirmLabel: t(`roomInfo.${leaving}.label`),
+    },
+    run: () => call('endMembership', { params: { id, userId: me.id } }),
+    done: t('roomInfo.left', { name }),
+  });
+  const plain = { variant: 'secondary', size: 'small', className: 'grow' } as const;
+
+  return (
+    <View className="gap-2">
+      <View className="flex-row flex-wrap gap-x-2 gap-y-1">
+        {moderates && (
+          <Button
+            {...plain}
+            icon="key-outline"
+            label={t('roomInfo.access.label')}
+            onPress={() => setEditing(true)}
+            className="min-w-[260px] grow"
+          />
+        )}
+        {moderates && <Button {...plain} icon="moon-outline" label={t('roomInfo.close.label')} {...close} />}
+        {open && room.myRole === 'guest' && (
+          <Button
+            {...plain}
+            variant="primary"
+            label={t('roomInfo.becomeMember')}
+            onPress={() => stack.navigate('RoomPreview', { roomId: id })}
+          />
+        )}
+        <Button {...plain} icon="exit-outline" label={t(`roomInfo.${leaving}.label`)} {...leave} />
+      </View>
+      {error && <Banner tone="error" text={errorText(error)} />}
+      {moderates && <AccessSheet room={room} open={editing} onClose={() => setEditing(false)} />}
+    </View>
+  );
+}
