@@ -2,7 +2,7 @@ import { useNavigation, type NavigatorScreenParams } from '@react-navigation/nat
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type TabParams = {
-  Nearby: undefined;
+  Nearby: { view?: 'mine'; room?: string; name?: string; only?: string } | undefined;
   Achievements: { achievementId?: string } | undefined;
   Leaderboard: undefined;
 };

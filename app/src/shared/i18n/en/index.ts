@@ -4,9 +4,7 @@ export { default as countries } from './countries.json';
 
 export { signIn } from './sign-in';
 
-// export { nearby } from './nearby';
-
-// export { position } from './position';
+export { nearby } from './nearby';
 
 export { map } from './map';
 

@@ -1,0 +1,78 @@
+import { useState } from 'react';
+import { View, type LayoutChangeEvent } from 'react-native';
+import { useStack } from '@/shared/routes';
+import { haptics, Screen, TabHeader, useLayout } from '@/shared/ui';
+import { listPane, previewPlace, type Size } from './model/panes';
+import { FILTER_SPACE, sheetStops, STOP } from './model/sheet-stops';
+import { useNearby, type ListedRoom } from './model/use-nearby';
+import { NearbyMap } from './ui/NearbyMap';
+import { PaneLayout, SheetLayout } from './ui/Layouts';
+import { PreviewOverMap } from './ui/PreviewOverMap';
+
+export function NearbyScreen() {
+  const [space, setSpace] = useState<Size | null>(null);
+  // A screen under another has no size on the web.
+  const measure = ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
+    layout.width > 0 && layout.height > 0 && setSpace({ width: layout.width, height: layout.height });
+
+  return (
+    <Screen testID="nearby" header={<TabHeader />}>
+      <View testID="nearby-space" className="flex-1 overflow-hidden" onLayout={measure}>
+        {space && <NearbyBody space={space} />}
+      </View>
+    </Screen>
+  );
+}
+
+/** The map and the preview keep their place in the tree at every width, so a resize keeps the view and what was typed. */
+function NearbyBody({ space }: { space: Size }) {
+  const stack = useStack();
+  const { wide, width } = useLayout();
+  const nearby = useNearby();
+  const { view, selectedId, select } = nearby;
+  const [stop, setStop] = useState<number>(STOP.middle);
+
+  // A preview that was open beside the list stays open when the window narrows.
+  const [lastPreviewedId, setLastPreviewedId] = useState<string | null>(null);
+  const previewId = view === 'here' && (wide || selectedId === lastPreviewedId) ? selectedId : null;
+  if (previewId !== lastPreviewedId) setLastPreviewedId(previewId);
+
+  function open({ id }: ListedRoom) {
+    haptics.select();
+    select(id);
+    if (view === 'mine') stack.navigate('Chat', { roomId: id });
+    else if (!wide) stack.navigate('RoomPreview', { roomId: id });
+  }
+
+  function selectOnMap(roomId: string | null) {
+    select(roomId);
+    if (roomId && stop === STOP.low) setStop(STOP.middle);
+  }
+
+  const pane = listPane(width, space);
+  const mapLeft = wide ? pane.width : 0;
+  const preview = previewPlace({ width: space.width - mapLeft, height: space.height });
+  const stops = sheetStops(space.height);
+  const underSheet = { top: FILTER_SPACE, bottom: stops[Math.min(stop, STOP.middle)] };
+
+  return (
+    <>
+      {wide ? (
+        <PaneLayout nearby={nearby} onOpen={open} {...pane} />
+      ) : (
+        <SheetLayout nearby={nearby} onOpen={open} height={space.height} stops={stops} stop={stop} onStop={setStop} />
+      )}
+      {previewId && (
+        <PreviewOverMap roomId={previewId} left={mapLeft} frame={preview.frame} onClose={() => select(null)} />
+      )}
+      <View className="absolute inset-y-0 right-0 z-0" style={{ left: mapLeft }}>
+        <NearbyMap
+          rooms={nearby.rooms}
+          selectedId={selectedId}
+          onSelect={selectOnMap}
+          inset={previewId ? preview.covers : wide ? undefined : underSheet}
+        />
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,19 @@
+/** A room's row, with the gap below it. */
+const ROW = 88;
+/** The grip and the list's header. */
+const HEADER = 60;
+/** Kept free above the highest stop, for the filter. */
+export const FILTER_SPACE = 52;
+/** The floating button must clear the header's buttons. */
+const LEAST = HEADER + 80;
+
+export const STOP = { low: 0, middle: 1, high: 2 } as const;
+
+/** The sheet's three heights in a space this high. The middle one holds four rows wherever four can fit. */
+export function sheetStops(height: number): [low: number, middle: number, high: number] {
+  const high = Math.max(3, Math.min(0.9 * height, height - FILTER_SPACE));
+  // The sheet tells its stops apart by their heights, so no two may be equal.
+  const middle = Math.min(high - 1, Math.max(0.6 * height, HEADER + 4.25 * ROW));
+  const low = Math.min(middle - 1, Math.max(0.15 * height, LEAST));
+  return [Math.round(low), Math.round(middle), Math.round(high)];
+}

@@ -1,0 +1,45 @@
+import { SECOND, type Tone } from '@hereabouts/contract';
+import { useEffect, useState } from 'react';
+import { agoText, useTranslation } from '@/shared/i18n';
+import { openLocationSettings, usePosition } from '@/shared/position';
+import { lengthText } from '@/shared/rooms';
+import { Banner, type Glyph } from '@/shared/ui';
+import type { Caveat } from '../model/nearby-state';
+
+const LOOKS: Record<Caveat, { icon: Glyph; tone: Tone }> = {
+  offline: { icon: 'cloud-offline-outline', tone: 'warning' },
+  failed: { icon: 'alert-circle-outline', tone: 'error' },
+  timedOut: { icon: 'compass-outline', tone: 'warning' },
+  approximate: { icon: 'contract-outline', tone: 'info' },
+  weak: { icon: 'cellular-outline', tone: 'info' },
+};
+
+function useAge(since: number): string {
+  const [now, setNow] = useState(Date.now);
+  useEffect(() => {
+    const timer = setInterval(() => setNow(Date.now()), 10 * SECOND);
+    return () => clearInterval(timer);
+  }, []);
+  return agoText(since, now);
+}
+
+/** Says why the list below may not be the whole truth. */
+export function CaveatBanner({ caveat, listedAt, onRetry }: { caveat: Caveat; listedAt: number; onRetry: () => void }) {
+  const { t } = useTranslation();
+  const age = useAge(listedAt);
+  const accuracy = usePosition(({ fix }) => fix?.accuracy ?? 0);
+  const action =
+    caveat === 'approximate' && openLocationSettings
+      ? { label: t('nearby.openSettings'), onPress: openLocationSettings }
+      : { label: t('common.retry'), onPress: onRetry };
+
+  return (
+    <Banner
+      testID={`nearby-${caveat}`}
+      {...LOOKS[caveat]}
+      text={t(`nearby.caveats.${caveat}.text`)}
+      detail={t(`nearby.caveats.${caveat}.detail`, { age, accuracy: lengthText(accuracy) })}
+      action={action}
+    />
+  );
+}

@@ -1,0 +1,78 @@
+import { View } from 'react-native';
+import { useTranslation } from '@/shared/i18n';
+import { usePosition } from '@/shared/position';
+import { useStack } from '@/shared/routes';
+import { Fab, IconButton, useLayout } from '@/shared/ui';
+import { STOP } from '../model/sheet-stops';
+import type { ListedRoom, Nearby } from '../model/use-nearby';
+import { FilterBar } from './FilterBar';
+import { ListHeader } from './ListHeader';
+import { ListSheet } from './ListSheet';
+import { MyRooms, RoomsHere } from './Views';
+
+type Props = { nearby: Nearby; onOpen: (room: ListedRoom) => void };
+
+const canFilter = ({ view, count }: Nearby) => view === 'here' && count !== null;
+
+const Rows = (props: Props & { columns: number }) =>
+  props.nearby.view === 'here' ? <RoomsHere {...props} /> : <MyRooms {...props} />;
+
+/** It stands aside for a state that has an action of its own. */
+function CreateButton({ nearby: { view, obstacle } }: Pick<Props, 'nearby'>) {
+  const { t } = useTranslation();
+  const stack = useStack();
+  const located = usePosition(({ fix }) => fix !== null);
+  if (view === 'here' ? obstacle : !located) return null;
+  return <Fab icon="add" label={t('nearby.create')} className="z-10" onPress={() => stack.navigate('CreateRoom')} />;
+}
+
+/** From 900: the list in a pane beside the map. */
+export function PaneLayout({ width, ...rows }: Props & { width: number; columns: number }) {
+  const { nearby } = rows;
+  return (
+    <View className="z-10 flex-1 border-r border-border bg-page pt-1" style={{ width }}>
+      <ListHeader nearby={nearby} />
+      {canFilter(nearby) && (
+        <View className="-mb-1 pt-1">
+          <FilterBar browsing={nearby} tight={rows.columns === 1} />
+        </View>
+      )}
+      <CreateButton nearby={nearby} />
+      <Rows {...rows} />
+    </View>
+  );
+}
+
+type SheetProps = { height: number; stops: number[]; stop: number; onStop: (stop: number) => void };
+
+/** Under 900: the filter and the list's sheet, over the map. */
+export function SheetLayout({ nearby, onOpen, ...sheet }: Props & SheetProps) {
+  const { t } = useTranslation();
+  const { compact } = useLayout();
+  const atTop = sheet.stop === STOP.high;
+
+  const header = (
+    <ListHeader nearby={nearby}>
+      <IconButton
+        icon={atTop ? 'map-outline' : 'chevron-up'}
+        label={t(atTop ? 'nearby.moreMap' : 'nearby.moreList')}
+        color="quiet"
+        size={20}
+        onPress={() => sheet.onStop(atTop ? STOP.low : sheet.stop + 1)}
+      />
+    </ListHeader>
+  );
+
+  // The Create button comes before the rows, so that the keyboard reaches it without passing them all.
+  return (
+    <View pointerEvents="box-none" className="absolute inset-0 z-10">
+      {canFilter(nearby) && (
+        <FilterBar browsing={nearby} tight={compact} onTyping={() => sheet.onStop(compact ? STOP.high : STOP.middle)} />
+      )}
+      <CreateButton nearby={nearby} />
+      <ListSheet {...sheet} header={header}>
+        <Rows nearby={nearby} onOpen={onOpen} columns={compact ? 1 : 2} />
+      </ListSheet>
+    </View>
+  );
+}

@@ -1,0 +1,56 @@
+import type { Tone } from '@hereabouts/contract';
+import { useEffect } from 'react';
+import { useTranslation } from '@/shared/i18n';
+import { askForLocation, openLocationSettings } from '@/shared/position';
+import { useStack } from '@/shared/routes';
+import { announce, EmptyState, type ButtonProps, type Glyph } from '@/shared/ui';
+import type { Obstacle } from '../model/nearby-state';
+import type { Nearby } from '../model/use-nearby';
+import { Halo } from './Halo';
+
+type Told = Exclude<Obstacle, 'loading'>;
+type Look = { icon: Glyph; tone: Tone; action?: ButtonProps };
+
+/** What shows in the list's place: what is the matter, and the one thing to do about it. */
+export function NearbyObstacle({ obstacle, nearby }: { obstacle: Told; nearby: Nearby }) {
+  const { t } = useTranslation();
+  const stack = useStack();
+
+  const ask = () => void askForLocation();
+  const retry = { label: t('common.retry'), busy: nearby.refreshing !== null, onPress: () => void nearby.refresh() };
+  const settings = openLocationSettings && { label: t('nearby.openSettings'), onPress: openLocationSettings };
+  const myRooms = { label: t('nearby.showMine'), onPress: () => nearby.setView('mine') };
+  const create = { label: t('nearby.create'), icon: 'add', onPress: () => stack.navigate('CreateRoom') } as const;
+  const clear = { label: t('nearby.filter.clear'), variant: 'secondary', onPress: nearby.clearFilter } as const;
+
+  const looks: Record<Told, Look> = {
+    unasked: { icon: 'location-outline', tone: 'brand', action: { label: t('nearby.allow'), onPress: ask } },
+    finding: { icon: 'navigate-circle-outline', tone: 'info' },
+    denied: { icon: 'hand-left-outline', tone: 'error', action: settings ?? { label: retry.label, onPress: ask } },
+    servicesOff: { icon: 'toggle-outline', tone: 'warning', action: settings ?? retry },
+    unsupported: { icon: 'globe-outline', tone: 'warning', action: myRooms },
+    mocked: { icon: 'shield-outline', tone: 'error', action: retry },
+    timedOut: { icon: 'compass-outline', tone: 'warning', action: retry },
+    offline: { icon: 'cloud-offline-outline', tone: 'neutral', action: retry },
+    failed: { icon: 'alert-circle-outline', tone: 'error', action: retry },
+    empty: { icon: 'chatbubbles-outline', tone: 'brand', action: create },
+    noMatch: { icon: 'search-outline', tone: 'neutral', action: clear },
+  };
+  const { icon, tone, action } = looks[obstacle];
+  const words = obstacle === 'denied' && !settings ? 'deniedInBrowser' : obstacle;
+  const title = t(`nearby.states.${words}.title`);
+
+  useEffect(() => {
+    if (nearby.inView) announce(title);
+  }, [title, nearby.inView]);
+
+  return (
+    <EmptyState
+      testID={`nearby-${obstacle}`}
+      icon={<Halo icon={icon} tone={tone} searching={obstacle === 'finding'} />}
+      title={title}
+      line={t(`nearby.states.${words}.line`)}
+      action={action}
+    />
+  );
+}

@@ -1,0 +1,111 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { CardList, FAB_CLEARANCE } from '@/shared/ui';
+import { steadyRows } from '../model/steady-rows';
+import { useHeld } from '../model/use-held';
+import type { ListedRoom } from '../model/use-nearby';
+import { useTouching } from '../model/use-touching';
+import { NewRoomsPill } from './NewRoomsPill';
+import { PullToRefresh } from './PullToRefresh';
+import { RoomRow } from './RoomRow';
+
+type Props = {
+  label: string;
+  rooms: readonly ListedRoom[];
+  /** Changes when the user asks for other rows, which then show at once and from the top. */
+  subject: string;
+  columns: number;
+  selectedId: string | null;
+  outdated: boolean;
+  /** Drawn above the rows. */
+  banner: ReactElement | null;
+  /** Drawn when there are no rows. */
+  placeholder: ReactElement | null;
+  pulling: boolean;
+  onPull: () => void;
+  onOpen: (room: ListedRoom) => void;
+};
+
+/** Less than this is a list at rest, give or take a bounce. */
+const SCROLLED_FROM = 8;
+
+/** A live list of rooms that never moves under a finger or while it is scrolled. */
+export function RoomList(props: Props) {
+  const { label, subject, columns, selectedId, outdated, placeholder, pulling, onPull, onOpen } = props;
+  const list = useRef<FlashListRef<ListedRoom>>(null);
+  const animated = !useReducedMotion();
+  const { touching, handlers } = useTouching();
+  const [scrolled, setScrolled] = useState(false);
+
+  const held = useHeld(props.rooms, props.rooms.length > 0 && (touching || scrolled), subject);
+  const { rooms, goneIds, waiting } = steadyRows(held?.value ?? null, props.rooms);
+  // A banner that came or went would shift every row too.
+  const { value: banner } = useHeld(props.banner, touching) ?? { value: props.banner };
+
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [subject]);
+
+  const pressedId = useRef<string | null>(null);
+  const [loaded, setLoaded] = useState(false);
+  const reveal = useEffectEvent((roomId: string | null) => {
+    const index = rooms.findIndex(({ id }) => id === roomId);
+    const wasPressed = roomId === pressedId.current;
+    pressedId.current = null;
+    if (index < 0 || wasPressed || !list.current) return;
+    const { startIndex, endIndex } = list.current.computeVisibleIndices();
+    // The rows at either edge may be only partly in view.
+    if ((index >= startIndex + columns || !scrolled) && index <= endIndex - columns) return;
+    void list.current.scrollToIndex({ index, viewPosition: 0.3, animated });
+  });
+  useEffect(() => {
+    if (loaded) reveal(selectedId);
+  }, [selectedId, loaded]);
+
+  function open(room: ListedRoom) {
+    pressedId.current = room.id;
+    onOpen(room);
+  }
+
+  if (rooms.length === 0 && (scrolled || loaded)) {
+    setScrolled(false);
+    setLoaded(false);
+  }
+  const pull = <PullToRefresh refreshing={pulling} onRefresh={onPull} />;
+
+  return (
+    <View className="flex-1">
+      {banner && <View className="px-4 pb-1 pt-2">{banner}</View>}
+      <View role="group" aria-label={label} testID="room-list" className="flex-1" {...handlers}>
+        {rooms.length === 0 ? (
+          <ScrollView refreshControl={pull} keyboardShouldPersistTaps="handled" contentContainerClassName="grow">
+            {placeholder}
+          </ScrollView>
+        ) : (
+          <CardList
+            ref={list}
+            data={rooms}
+            keyExtractor={(room) => room.id}
+            columns={columns}
+            endSpace={FAB_CLEARANCE}
+            refreshControl={pull}
+            onLoad={() => setLoaded(true)}
+            onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > SCROLLED_FROM)}
+            renderItem={(room) => (
+              <RoomRow
+                room={room}
+                selected={room.id === selectedId}
+                gone={goneIds.has(room.id)}
+                outdated={outdated}
+                onOpen={open}
+              />
+            )}
+          />
+        )}
+      </View>
+      {scrolled && waiting > 0 && (
+        <NewRoomsPill count={waiting} onPress={() => list.current?.scrollToOffset({ offset: 0, animated })} />
+      )}
+    </View>
+  );
+}
