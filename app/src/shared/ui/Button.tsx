@@ -45,7 +45,7 @@ export function Button({
   return (
     <Touchable
       aria-busy={busy}
-      onPress={busy ? undefined : onPress}
+      onPress={() => !busy && onPress?.()}
       className={clsx('min-h-[44px] justify-center rounded-md', className)}
       {...rest}
     >
