@@ -40,6 +40,7 @@ export function SketchMap(props: DrawingProps) {
     // A browser ends a drag that began on a pin with a click on it, which must still find the map panning.
     .onFinalize(() => void setTimeout(() => setPanning(false)));
   const pinch = Gesture.Pinch()
+    .withTestId('map-pinch')
     .runOnJS(true)
     .enabled(!still)
     .onChange(({ scaleChange, focalX, focalY }) => zoom(scaleChange, { x: focalX, y: focalY }));
