@@ -1,0 +1,13 @@
+import { FILTER_SPACE, sheetStops } from './sheet-stops';
+
+test('at every height, from a phone on its side with the keyboard up, the stops rise and leave the filter in view', () => {
+  for (let height = 60; height <= 1400; height += 0.5) {
+    const [low, middle, high] = sheetStops(height);
+    expect([low > 0, middle > low, high > middle, high <= Math.round(height - FILTER_SPACE)]).not.toContain(false);
+  }
+});
+
+test('a 390×844 phone with a notch and a home bar still opens on four whole rows', () => {
+  const [, middle] = sheetStops(844 - 47 - 34 - 56 - 56);
+  expect(middle).toBeGreaterThanOrEqual(60 + 4 * 88);
+});
