@@ -2,7 +2,10 @@ import { useIsFocused } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
 import { queryClient, queryKeys } from '@/shared/api';
-import { ask, useConnected } from '@/shared/realtime';
+import { t } from '@/shared/i18n';
+import { ask, useConnected, useServerEvent } from '@/shared/realtime';
+import { useMe } from '@/shared/session';
+import { announce } from '@/shared/ui';
 
 const useInForeground = () =>
   useSyncExternalStore(
@@ -19,6 +22,7 @@ const tell = (roomId: string | null) =>
 
 /** Tells the server while this chat is being looked at, which clears its unread count and holds back its notices. */
 export function useRoomView(roomId: string, isMember: boolean) {
+  const myId = useMe().id;
   const onScreen = useIsFocused();
   const inForeground = useInForeground();
   const connected = useConnected();
@@ -29,4 +33,10 @@ export function useRoomView(roomId: string, isMember: boolean) {
     tell(roomId);
     return () => tell(null);
   }, [roomId, viewing]);
+
+  // Only the name: a screen reader that read out every message could not be used in a busy room.
+  useServerEvent('message:new', (event) => {
+    const author = event.messages.findLast((message) => message.author.id !== myId)?.author;
+    if (viewing && event.roomId === roomId && author) announce(t('chat.newFrom', { name: author.username }));
+  });
 }

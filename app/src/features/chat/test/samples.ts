@@ -1,9 +1,35 @@
-import type { Message, MessagePage, MessageRange } from '@hereabouts/contract';
+import type { Message, MessagePage, MessageRange, RoomDetail } from '@hereabouts/contract';
 import type { Clock } from '../model/clock';
 import type { PageQuery } from '../model/paging';
 
 export const ROOM_ID = '7b0c6f1e-3c55-4f0a-9d57-0a4c1f6f2b11';
 export const person = (username: string) => ({ id: `id-${username}`, username, avatarUrl: null });
+
+export const ROOM: RoomDetail = {
+  id: ROOM_ID,
+  name: 'Main stage',
+  description: '',
+  creator: person('ana'),
+  center: { lat: 51.5, lng: 0 },
+  radiusM: 200,
+  distanceM: 20,
+  memberCount: 2,
+  hasPassword: false,
+  guestsAllowed: false,
+  guestsSkipPassword: false,
+  adult: false,
+  venue: null,
+  state: 'open',
+  closeReason: null,
+  myRole: 'member',
+  closedAt: null,
+  closesAt: null,
+  inside: true,
+  mutedUntil: null,
+  lockedUntil: null,
+  lastSeq: 2,
+  unread: 0,
+};
 
 export const message = (seq: number, changes: Partial<Message> = {}): Message => ({
   id: `m${seq}`,

@@ -1,9 +1,10 @@
 import type { Message } from '@hereabouts/contract';
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '@/shared/i18n';
 import { Chip } from '@/shared/ui';
+import { useReadingOrder } from '@/shared/ui/use-reading-order';
 import type { ChatRow } from '../model/chat-rows';
 import { MessageRow } from './MessageRow';
 import { DayPill, LinesNote } from './NoteRows';
@@ -24,22 +25,26 @@ const FROM_THE_END = { startRenderingFromBottom: true };
 const keyOf = ({ key }: ChatRow) => key;
 const typeOf = (row: ChatRow) => (row.type === 'text' && row.mine ? 'mine' : row.type);
 
+function contentOf(row: ChatRow, onOpenAuthor: Props['onOpenAuthor']) {
+  switch (row.type) {
+    case 'day':
+      return <DayPill at={row.at} />;
+    case 'lines':
+      return <LinesNote joined={row.joined} left={row.left} />;
+    case 'text':
+      return <MessageRow row={row} onOpenAuthor={onOpenAuthor} />;
+    case 'outgoing':
+      return <OutgoingRow entry={row.entry} />;
+  }
+}
+
+function Cell({ index, children }: PropsWithChildren<{ index: number }>) {
+  return <View ref={useReadingOrder(index)}>{children}</View>;
+}
+
 export function MessageList({ rows, header, footer, onOpenAuthor, onStartReached, onFollow }: Props) {
   const { t } = useTranslation();
   const { listProps, away, unseen, follow } = useFollowing(rows, onFollow);
-
-  function renderRow({ item: row }: { item: ChatRow }) {
-    switch (row.type) {
-      case 'day':
-        return <DayPill at={row.at} />;
-      case 'lines':
-        return <LinesNote joined={row.joined} left={row.left} />;
-      case 'text':
-        return <MessageRow row={row} onOpenAuthor={onOpenAuthor} />;
-      case 'outgoing':
-        return <OutgoingRow entry={row.entry} />;
-    }
-  }
 
   return (
     <View className="flex-1">
@@ -48,7 +53,7 @@ export function MessageList({ rows, header, footer, onOpenAuthor, onStartReached
         // A list of only your own messages has nothing else by which a keyboard could scroll it.
         tabIndex={0}
         data={rows}
-        renderItem={renderRow}
+        renderItem={({ item, index }) => <Cell index={index}>{contentOf(item, onOpenAuthor)}</Cell>}
         keyExtractor={keyOf}
         getItemType={typeOf}
         maintainVisibleContentPosition={FROM_THE_END}

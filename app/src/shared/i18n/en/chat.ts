@@ -17,6 +17,7 @@ export const chat = {
   deletedUser: 'deleted user',
   earlier: 'Earlier messages',
   latest: 'Latest',
+  newFrom: 'Message from {{name}}',
   newMessages_one: '{{count}} new message',
   newMessages_other: '{{count}} new messages',
   joined: {

@@ -1,0 +1,58 @@
+import { act, configure, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { call } from '@/shared/api';
+import { ME, renderInApp } from '../../../test/render';
+import { openProfile, ProfileSheet } from '.';
+
+jest.mock('@/shared/api/client', () => ({ ...jest.requireActual('@/shared/api/client'), call: jest.fn() }));
+configure({ asyncUtilTimeout: 30_000 });
+
+const ANA = {
+  id: 'id-ana',
+  username: 'ana',
+  avatarUrl: null,
+  title: 'Elite',
+  points: 1250,
+  badges: [{ id: 'first-room', name: 'First Room', badgeUrl: '/badges/first-room.svg' }],
+  badgeCount: 9,
+  blocked: false,
+};
+const FROM_MESSAGE = { userId: ANA.id, roomId: 'room-1', messageId: 'm7', quote: 'buy my tickets' };
+const button = (name) => screen.queryByRole('button', { name });
+
+async function open(profile = ANA) {
+  const change = jest.fn(async () => ({}));
+  jest.mocked(call).mockImplementation(async (route, input) => (route === 'profile' ? profile : change(route, input)));
+  openProfile({ ...FROM_MESSAGE, userId: profile.id });
+  renderInApp(<ProfileSheet />);
+  await screen.findByText('First Room');
+  return change;
+}
+
+test('your own profile shows your standing, with nobody to block or report', async () => {
+  await open({ ...ANA, id: ME.id });
+  expect(['Elite', '1,250', '9'].filter((text) => !screen.queryByText(text))).toEqual([]);
+  expect(['Block', 'Report'].filter(button)).toEqual([]);
+});
+
+test('someone you have blocked can be unblocked', async () => {
+  const change = await open({ ...ANA, blocked: true });
+  fireEvent.press(button('Unblock'));
+  await waitFor(() => expect(screen.queryByText('ana')).toBeNull());
+  expect(change.mock.calls).toEqual([['unblock', { params: { userId: ANA.id } }]]);
+});
+
+test('a report needs a reason, outlasts closing the sheet, and carries the message', async () => {
+  const change = await open();
+  fireEvent.press(button('Report'));
+  expect(button('Choose a reason')).toBeDisabled();
+  fireEvent.press(screen.getByRole('radio', { name: 'Spam' }));
+  fireEvent.changeText(screen.getByLabelText('Note (optional)'), ' third time today ');
+  fireEvent.press(button('Close'));
+
+  act(() => openProfile(FROM_MESSAGE));
+  fireEvent.press(button('Report'));
+  fireEvent.press(button('Send report'));
+  await waitFor(() => expect(button('Send report')).toBeNull());
+  const body = { targetUserId: ANA.id, reason: 'spam', note: 'third time today', roomId: 'room-1', messageId: 'm7' };
+  expect(change.mock.calls).toEqual([['report', { body }]]);
+});
