@@ -25,6 +25,6 @@ export const notchOf = (radiusM: number): number =>
 
 export function radiusAt(notch: number): number {
   const exact = min * (max / min) ** ((notch - NOTCHES.first) / SPAN);
-  const step = exact < 150 ? 5 : exact < 400 ? 10 : exact < 1500 ? 50 : 100;
+  const step = exact < 100 ? 2 : exact < 200 ? 5 : exact < 800 ? 10 : exact < 2000 ? 50 : 100;
   return Math.round(exact / step) * step;
 }

@@ -1,8 +1,9 @@
 import type { Room } from '@hereabouts/contract';
 import { View } from 'react-native';
+import { openProfile } from '@/features/people';
 import { useTranslation } from '@/shared/i18n';
 import { badgesOf, RoomBadges } from '@/shared/rooms';
-import { Avatar, Icon, Text } from '@/shared/ui';
+import { Avatar, Icon, Text, Touchable } from '@/shared/ui';
 
 export function RoomHeading({ room, small = false }: { room: Room; small?: boolean }) {
   return (
@@ -27,10 +28,15 @@ export function RoomHeading({ room, small = false }: { room: Room; small?: boole
   );
 }
 
-export function CreatorRow({ room: { creator } }: { room: Room }) {
+/** Leads to the creator's profile, so that a room can be reported or its creator blocked without joining it. */
+export function CreatorRow({ room: { id, creator } }: { room: Room }) {
   const { t } = useTranslation();
   return (
-    <View className="flex-row items-center gap-3">
+    <Touchable
+      aria-label={t('roomPreview.openCreator', { name: creator.username })}
+      onPress={() => openProfile({ userId: creator.id, roomId: id })}
+      className="min-h-[44px] flex-row items-center gap-3 rounded-md"
+    >
       <Avatar person={creator} size={40} />
       <View className="flex-1">
         <Text variant="title">{creator.username}</Text>
@@ -38,6 +44,7 @@ export function CreatorRow({ room: { creator } }: { room: Room }) {
           {t('roomPreview.createdBy')}
         </Text>
       </View>
-    </View>
+      <Icon name="chevron-forward" size={18} color="quiet" />
+    </Touchable>
   );
 }
