@@ -16,9 +16,12 @@ function reading<Raw, Value>(read: (raw: Raw) => Reading<Value>) {
   };
 }
 
+/** Normalising a long run of combining marks takes quadratic time, so far too much text is refused unread. */
+const rawText = (longestClean: number, key: Problem) =>
+  z.string().max(4 * longestClean + 100, { ...problem(key), abort: true });
+
 function sized(clean: (raw: string) => string, { min = 0, max }: { min?: number; max: number }, key: Problem) {
-  return z
-    .string()
+  return rawText(max, key)
     .overwrite(clean)
     .refine((text) => {
       const length = lengthOf(text);
@@ -41,12 +44,11 @@ export function readPhone(raw: string, country?: CountryCode): Reading<string> {
 }
 
 export const phoneInput = (country?: CountryCode) =>
-  z.string().transform(reading((raw: string) => readPhone(raw, country)));
+  rawText(20, 'phone_impossible').transform(reading((raw: string) => readPhone(raw, country)));
 
 export const codeDigits = (raw: string): string => cleanToken(raw).replace(/[\s.\p{Pd}]/gu, '');
 
-export const codeInput = z
-  .string()
+export const codeInput = rawText(LIMITS.code.digits, 'code_digits')
   .overwrite(codeDigits)
   .regex(new RegExp(`^[0-9]{${LIMITS.code.digits}}$`), problem('code_digits'));
 
@@ -56,9 +58,9 @@ export const usernameInput = sized((raw) => cleanToken(raw).replace(/^@/, ''), L
   .regex(/^\w*$/, problem('username_characters'))
   .refine((name) => !RESERVED_NAMES.test(name.replaceAll('_', '')), problem('username_reserved'));
 
-const typedNumber = z.union([z.number(), z.string()]);
+const typedNumber = (key: Problem) => z.union([z.number(), rawText(10, key)], problem(key));
 
-export const birthYearInput = typedNumber.transform(
+export const birthYearInput = typedNumber('birth_year').transform(
   reading((raw: number | string): Reading<number> => {
     const text = cleanToken(String(raw));
     return /^\d{4}$/.test(text) ? { value: Number(text) } : { problem: 'birth_year' };
@@ -91,7 +93,7 @@ function readRadius(raw: number | string): Reading<number> {
   return value >= LIMITS.radiusM.min && value <= LIMITS.radiusM.max ? { value } : { problem: 'radius_range' };
 }
 
-export const radiusInput = typedNumber.transform(reading(readRadius));
+export const radiusInput = typedNumber('radius_unclear').transform(reading(readRadius));
 export const roomNameInput = sized(cleanLine, LIMITS.roomName, 'room_name_length');
 export const descriptionInput = sized(cleanText, LIMITS.description, 'description_length');
 export const venueInput = sized(cleanLine, LIMITS.venue, 'venue_length');
