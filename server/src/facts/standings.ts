@@ -1,0 +1,79 @@
+import type { Person, Role } from '@hereabouts/contract';
+import { sql } from 'kysely';
+import type { User } from '../platform/caller';
+import { present } from '../platform/collections';
+import type { Context } from '../platform/context';
+import { batchOf } from '../platform/database/sql';
+import { Refusal } from '../platform/errors';
+import { isGone } from '../rules/closing';
+import type { Joiner, Tries } from '../rules/joining';
+import { isAdult, toPerson } from '../rules/people';
+import { hiddenBy } from '../rules/visibility';
+import { blockBetween } from './blocks';
+import { pingIn, type PingColumns } from './pings';
+import type { RoomRecord } from './rooms';
+
+type Membership = { mutedUntil: Date | null; insideAt: Date; linesAfterSeq: number; explored: boolean };
+
+/** All that the rules need to know of one user in one room. `role` is null unless they are in it now. */
+export type Standing = Joiner & Tries & Membership & { creator: Person };
+
+type StandingRow = Omit<Standing, 'adult' | 'ping' | 'creator'> &
+  PingColumns & { username: string | null; avatarId: string | null };
+
+const pairs = batchOf('pair', { roomId: 'uuid', userId: 'uuid', creatorId: 'uuid' });
+
+export async function loadStandings(
+  { db }: Context,
+  subjects: { room: RoomRecord; user: User }[],
+  now: Date,
+): Promise<Standing[]> {
+  if (subjects.length === 0) return [];
+  const keys = subjects.map(({ room, user }) => ({ roomId: room.id, userId: user.id, creatorId: room.creatorId }));
+  const { rows } = await sql<StandingRow>`
+    select case when m.left_at is null then m.role end as role, m.muted_until,
+      coalesce(m.inside_at, 'epoch') as inside_at, coalesce(m.lines_after_seq, 0) as lines_after_seq,
+      coalesce(m.explored, false) as explored, coalesce(t.tries, 0) as tries, t.locked_until,
+      b.user_id is not null as banned,
+      ${blockBetween(sql.ref('pair.user_id'), sql.ref('pair.creator_id'))} as blocked,
+      p.lat, p.lng, p.accuracy, p.at, creator.username, creator.avatar_id
+    from ${pairs(keys)}
+    left join users creator on creator.id = pair.creator_id
+    left join memberships m on (m.room_id, m.user_id) = (pair.room_id, pair.user_id)
+    left join password_tries t on (t.room_id, t.user_id) = (pair.room_id, pair.user_id)
+    left join bans b on (b.room_id, b.user_id) = (pair.room_id, pair.user_id)
+    left join pings p on p.user_id = pair.user_id
+    order by pair.place`.execute(db);
+  return subjects.map(({ room, user }, index) => {
+    const row = present(rows[index]);
+    const creator = toPerson({ id: room.creatorId, username: row.username, avatarId: row.avatarId });
+    return { ...row, adult: isAdult(user, now), ping: pingIn(row, now), creator };
+  });
+}
+
+/** A room that its reader is in or can see. Any other gives the same answer as an unknown id. */
+export async function seenRoom(context: Context, room: RoomRecord | undefined, user: User, now: Date) {
+  if (!room || isGone(room, now)) throw new Refusal('not_found');
+  const standing = present((await loadStandings(context, [{ room, user }], now))[0]);
+  if (standing.role || !hiddenBy(room, standing, now)) return { room, standing };
+  // Only someone who could see the room from their last ping learns that a newer one may help.
+  const ping = standing.ping && { ...standing.ping, at: now };
+  throw new Refusal(hiddenBy(room, { ...standing, ping }, now) ? 'not_found' : 'position_stale');
+}
+
+/** A room that its reader is in, as its creator if that is `needed`. */
+export async function joinedRoom(
+  context: Context,
+  found: RoomRecord | undefined,
+  user: User,
+  now: Date,
+  needed?: Extract<Role, 'creator'>,
+) {
+  const { room, standing } = await seenRoom(context, found, user, now);
+  if (needed && standing.role !== needed)
+    throw new Refusal('forbidden', { message: "Only the room's creator may do that." });
+  if (!standing.role) throw notAMember();
+  return { room, standing };
+}
+
+export const notAMember = () => new Refusal('forbidden', { message: 'You are not in this room.' });

@@ -1,0 +1,27 @@
+import type { Access } from '@hereabouts/contract';
+import type { Row } from './database/tables';
+import { Refusal } from './errors';
+
+/** A user as rules and answers need them: everything but the phone number. */
+export type User = Pick<Row<'users'>, 'id' | 'username' | 'avatarId' | 'birthYear' | 'filterLevel' | 'status'>;
+
+export type Caller = User & { sessionId: string };
+
+/** Turns an access token into its caller, or refuses. */
+export type Authenticate = (token: unknown) => Promise<Caller>;
+
+/** Why a user may not make a call that needs this access, if they may not. */
+export function accessRefusal(user: User, access: Access = 'profile'): Refusal | null {
+  if (user.status === 'deleted') return new Refusal('unauthorized');
+  if (access === 'public' || access === 'session') return null;
+  if (user.status === 'suspended') return new Refusal('suspended');
+  if (access === 'profile' && user.username === null) {
+    return new Refusal('forbidden', { message: 'Set up your profile first.' });
+  }
+  return null;
+}
+
+export function requireAccess(user: User, access?: Access): void {
+  const refusal = accessRefusal(user, access);
+  if (refusal) throw refusal;
+}

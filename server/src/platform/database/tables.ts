@@ -1,0 +1,136 @@
+import type {
+  CloseReason,
+  FilterLevel,
+  NoticeCategory,
+  NoticeKind,
+  NoticePrefs,
+  ReportReason,
+  Role,
+} from '@hereabouts/contract';
+import type { Generated, Selectable } from 'kysely';
+
+export type Tables = {
+  instance: { secret: Buffer; usedRealSms: Generated<boolean>; sweptAt: Date | null };
+  users: {
+    id: string;
+    phone: string | null;
+    username: string | null;
+    avatarId: string | null;
+    birthYear: number | null;
+    filterLevel: Generated<FilterLevel>;
+    status: Generated<'active' | 'suspended' | 'deleted'>;
+    createdAt: Date;
+  };
+  avatars: { id: string; userId: string; image: Buffer };
+  formerAccounts: { phoneHash: Buffer; userId: string; suspended: boolean; expiresAt: Date };
+  signInCodes: {
+    phoneHash: Buffer;
+    codeHash: Buffer | null;
+    expiresAt: Date | null;
+    wrongTries: Generated<number>;
+    strikes: Generated<number>;
+    lockedUntil: Date | null;
+    sentAt: Generated<Date[]>;
+    touchedAt: Date;
+  };
+  sessions: { id: string; userId: string; tokenHash: Buffer; previousHash: Buffer | null; rotatedAt: Date };
+  pings: { userId: string; lat: number; lng: number; accuracy: number; at: Date };
+  rooms: {
+    id: string;
+    creatorId: string;
+    name: string;
+    description: string;
+    centerLat: number;
+    centerLng: number;
+    radiusM: number;
+    reach: string | null;
+    passwordHash: string | null;
+    guestsAllowed: boolean;
+    guestsSkipPassword: boolean;
+    adult: boolean;
+    venue: string | null;
+    closeReason: CloseReason | null;
+    closedAt: Date | null;
+    creatorOutsideSince: Date | null;
+    creatorMaybeOutside: Generated<boolean>;
+    checkAt: Date | null;
+    memberCount: Generated<number>;
+    lastSeq: Generated<number>;
+    lastActivityAt: Date;
+    createdAt: Date;
+  };
+  memberships: {
+    roomId: string;
+    userId: string;
+    role: Role;
+    mutedUntil: Date | null;
+    explored: Generated<boolean>;
+    joinedSeq: Generated<number>;
+    linesAfterSeq: Generated<number>;
+    readSeq: Generated<number>;
+    noticeDue: Generated<boolean>;
+    insideAt: Date;
+    joinedAt: Date;
+    leftAt: Date | null;
+  };
+  passwordTries: { roomId: string; userId: string; tries: number; lockedUntil: Date | null };
+  bans: { roomId: string; userId: string; byId: string; place: number; createdAt: Date };
+  messages: {
+    roomId: string;
+    seq: number;
+    id: string;
+    userId: string;
+    kind: 'text' | 'system';
+    body: string;
+    unmasked: string | null;
+    clientId: string | null;
+    reported: Generated<boolean>;
+    createdAt: Date;
+  };
+  views: { socketId: string; roomId: string; userId: string; renewedAt: Date };
+  blocks: { blockerId: string; blockedId: string; createdAt: Date };
+  reports: {
+    id: string;
+    reporterId: string;
+    targetUserId: string;
+    messageId: string | null;
+    roomId: string | null;
+    reason: ReportReason;
+    note: string | null;
+    state: Generated<'open' | 'actioned' | 'dismissed'>;
+    createdAt: Date;
+  };
+  supportRequests: { id: string; userId: string; message: string; state: Generated<'open' | 'done'>; createdAt: Date };
+  pointEvents: {
+    id: Generated<string>;
+    userId: string;
+    kind: 'room_created' | 'message_sent' | 'room_explored';
+    roomId: string | null;
+    points: number;
+    createdAt: Date;
+  };
+  scores: {
+    userId: string;
+    points: number;
+    week: number;
+    weeklyPoints: number;
+    day: number;
+    roomsToday: number;
+    messagesToday: number;
+  };
+  notificationPrefs: NoticePrefs & { userId: string; pushToken: string | null };
+  inbox: {
+    id: Generated<string>;
+    userId: string;
+    category: NoticeCategory;
+    kind: NoticeKind;
+    roomId: string | null;
+    actorId: string | null;
+    achievement: { id: string; name: string } | null;
+    until: Date | null;
+    read: Generated<boolean>;
+    createdAt: Date;
+  };
+};
+
+export type Row<Table extends keyof Tables> = Selectable<Tables[Table]>;

@@ -1,0 +1,12 @@
+import pLimit from 'p-limit';
+import { overloaded } from './errors';
+
+/** Two of Node's four worker threads, which leaves the rest for tokens, compression and files. */
+const limit = pLimit(2);
+const MOST_WAITING = 200;
+
+/** Runs hashing and image work a little at a time, so that a burst of it does not stall chat. */
+export async function heavyWork<Result>(work: () => Promise<Result>): Promise<Result> {
+  if (limit.pendingCount >= MOST_WAITING) throw overloaded();
+  return limit(work);
+}

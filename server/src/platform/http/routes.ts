@@ -1,0 +1,71 @@
+import {
+  LIMITS,
+  ROUTES,
+  type Route,
+  type RouteArguments,
+  type RouteName,
+  type RouteReply,
+  type Routes,
+} from '@hereabouts/contract';
+import type { FastifyInstance, FastifyRequest, RouteOptions } from 'fastify';
+import type { Backstop } from '../backstop';
+import { requireAccess, type Authenticate, type Caller } from '../caller';
+import type { Context } from '../context';
+import { overloaded, parseInput } from '../errors';
+
+type Call<R extends Route> = RouteArguments<R> & {
+  request: FastifyRequest;
+  caller: R extends { access: 'public' } ? null : Caller;
+};
+
+export type RouteHandler<Name extends RouteName> = (
+  call: Call<Routes[Name]>,
+) => Promise<Record<string, never> extends RouteReply<Routes[Name]> ? unknown : RouteReply<Routes[Name]>>;
+
+const BEARER = /^Bearer +(\S+) *$/i;
+
+/** Returns the function that serves a route of the contract: it authenticates, checks, calls and answers. */
+export function routeServer(http: FastifyInstance, context: Context, authenticate: Authenticate, backstop: Backstop) {
+  http.decorateRequest('caller', null);
+
+  return <Name extends RouteName>(name: Name, handler: RouteHandler<Name>): void => {
+    const route: Route = ROUTES[name];
+    const options: RouteOptions = {
+      method: route.method,
+      url: route.path,
+      // Before the body is read, so that a stranger cannot make the server hold one.
+      async onRequest(request) {
+        if (route.method !== 'GET' && !context.realtime.linked()) throw overloaded();
+        if (name === 'requestCode' || name === 'verifyCode') backstop.forAddress(name, request.ip);
+        if (route.access === 'public') return;
+        const caller = await authenticate(BEARER.exec(request.headers.authorization ?? '')?.[1]);
+        requireAccess(caller, route.access);
+        backstop.forUser(name, caller.id);
+        request.setDecorator('caller', caller);
+      },
+      async handler(request, reply) {
+        const call = {
+          request,
+          caller: request.getDecorator('caller'),
+          params: route.params && parseInput(route.params, request.params, 'path'),
+          query: route.query && parseInput(route.query, withoutBlanks(request.query), 'query'),
+          body: route.body && parseInput(route.body, request.body, route.upload ? 'image' : 'body'),
+        };
+        const result = await handler(call as unknown as Call<Routes[Name]>);
+        reply.header('cache-control', 'no-store');
+        // The schema drops all that it does not name, so a private column cannot slip out.
+        return route.reply.parse(result ?? {});
+      },
+    };
+    if (!route.upload) return void http.route(options);
+    http.register(async (uploads) => {
+      uploads.removeAllContentTypeParsers();
+      uploads.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, bytes, done) => done(null, bytes));
+      uploads.route({ ...options, bodyLimit: LIMITS.avatar.bytes });
+    });
+  };
+}
+
+/** `?before=&limit=` means that neither was given. */
+const withoutBlanks = (query: unknown) =>
+  Object.fromEntries(Object.entries(query as object).filter(([, value]) => value !== ''));

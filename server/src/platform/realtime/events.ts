@@ -1,0 +1,128 @@
+import { CLIENT_EVENTS, LIMITS, type ClientEvent, type EventPayload, type EventReply } from '@hereabouts/contract';
+import type { Socket } from 'socket.io';
+import type { Backstop } from '../backstop';
+import { requireAccess, type Authenticate } from '../caller';
+import type { Context } from '../context';
+import { overloaded, parseInput, Refusal, toWireError } from '../errors';
+import { dropIfSlow } from './slow-readers';
+
+/** Who is on a socket. Use cases read the rest afresh, as it can change while the socket is open. */
+export type Speaker = { userId: string; sessionId: string; socketId: string };
+export type EventHandler<Event extends ClientEvent> = (
+  payload: EventPayload<Event>,
+  speaker: Speaker,
+) => Promise<EventReply<Event>>;
+
+type Line = Speaker & {
+  /** Settles after the last event that was not a send. */
+  barrier: Promise<unknown>;
+  /** Settles after every event so far. */
+  tail: Promise<unknown>;
+  inFlight: number;
+};
+
+const MOST_IN_FLIGHT = 500;
+const IDLE = Promise.resolve();
+
+/** Authenticates sockets, and answers each one's events in the order sent. */
+export function serveEvents(context: Context, authenticate: Authenticate, backstop: Backstop) {
+  const { realtime, log } = context;
+  const { io } = realtime;
+  const handlers = new Map<unknown, (payload: never, speaker: Speaker) => Promise<unknown>>();
+  const closeHandlers: ((speaker: Speaker) => Promise<void>)[] = [];
+  const unfinished = new Set<Promise<unknown>>();
+  let draining = false;
+
+  async function admit(socket: Socket): Promise<void> {
+    if (draining || !realtime.linked()) throw overloaded();
+    const caller = await authenticate(socket.handshake.auth.token);
+    requireAccess(caller);
+    if ((io.sockets.adapter.rooms.get(caller.id)?.size ?? 0) >= LIMITS.socketsPerUser) {
+      throw new Refusal('limit_reached', { message: `You have ${LIMITS.socketsPerUser} connections open already.` });
+    }
+    const speaker = { userId: caller.id, sessionId: caller.sessionId, socketId: socket.id };
+    socket.data = { ...speaker, barrier: IDLE, tail: IDLE, inFlight: 0 } satisfies Line;
+    socket.handshake.auth = {};
+  }
+
+  async function answer(line: Line, name: unknown, input: unknown): Promise<unknown> {
+    try {
+      const handler = handlers.get(name);
+      if (!handler) throw new Refusal('not_found', { message: 'There is no such event.' });
+      const event = name as ClientEvent;
+      if (!realtime.linked()) throw overloaded();
+      // Sends have the message limit instead.
+      if (event !== 'message:send') backstop.forUser(event, line.userId);
+      const { payload, reply } = CLIENT_EVENTS[event];
+      return reply.parse(await handler(parseInput(payload, input, 'payload') as never, line));
+    } catch (error) {
+      return { error: toWireError(error, log) };
+    }
+  }
+
+  function receive(line: Line, name: unknown, args: unknown[]): void {
+    const acknowledge = typeof args.at(-1) === 'function' ? (args.pop() as (answer: unknown) => void) : () => {};
+    if (draining) return acknowledge({ error: overloaded().wire });
+    if (line.inFlight >= MOST_IN_FLIGHT)
+      return acknowledge({ error: new Refusal('rate_limited', { retryAfter: 1 }).wire });
+    line.inFlight++;
+    const work = async () => {
+      acknowledge(await answer(line, name, args[0]));
+      if (--line.inFlight === 0) line.barrier = line.tail = IDLE;
+    };
+    // Consecutive sends join a batch without waiting for each other. Any other event waits for all before it.
+    if (name === 'message:send') line.tail = Promise.all([line.tail, line.barrier.then(work)]);
+    else line.barrier = line.tail = line.tail.then(work);
+  }
+
+  function finish(this: Socket): void {
+    const line = this.data as Line;
+    const finished = line.tail
+      .then(() => Promise.all(closeHandlers.map((handler) => handler(line))))
+      .catch((error) => toWireError(error, log))
+      .finally(() => unfinished.delete(finished));
+    unfinished.add(finished);
+  }
+
+  io.use((socket, next) => {
+    admit(socket).then(
+      () => next(),
+      (error) => {
+        const wire = toWireError(error, log);
+        next(Object.assign(new Error(wire.code), { data: { error: wire } }));
+      },
+    );
+  });
+
+  io.on('connection', (socket) => {
+    const line = socket.data as Line;
+    void socket.join([line.userId, line.sessionId]);
+    dropIfSlow(socket);
+    socket.onAny((name: unknown, ...args: unknown[]) => receive(line, name, args));
+    socket.on('disconnect', finish);
+  });
+
+  const lines = () => Array.from(io.sockets.sockets.values(), (socket) => socket.data as Line);
+
+  return {
+    on: <Event extends ClientEvent>(event: Event, handler: EventHandler<Event>) => void handlers.set(event, handler),
+    onClose: (handler: (speaker: Speaker) => Promise<void>) => void closeHandlers.push(handler),
+    speakers: (): Speaker[] => lines(),
+    /** Answers what is under way, then drops every connection in a way that has clients reconnect. */
+    async drain(): Promise<void> {
+      draining = true;
+      await Promise.all(lines().map((line) => line.tail));
+      const closed = Array.from(io.sockets.sockets.values(), (socket) => {
+        const gone = new Promise((resolve) => socket.once('disconnect', resolve));
+        socket.conn.close();
+        return gone;
+      });
+      // A reader with a full buffer would hold its close back.
+      await Promise.race([Promise.all(closed), new Promise((resolve) => setTimeout(resolve, 1000).unref())]);
+      io.engine?.close();
+      await Promise.all(unfinished);
+    },
+  };
+}
+
+export type Events = ReturnType<typeof serveEvents>;

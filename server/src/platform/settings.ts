@@ -1,0 +1,101 @@
+import { existsSync, readFileSync } from 'node:fs';
+import { parseEnv } from 'node:util';
+import { LIMITS } from '@hereabouts/contract';
+import { z } from 'zod';
+import { SetupError } from './errors';
+
+const wholeNumber = (min: number, max: number) => {
+  const error = `must be a whole number from ${min} to ${max}`;
+  return z.coerce.number({ error }).int(error).min(min, error).max(max, error);
+};
+const url = (protocol: RegExp, example: string) => z.url({ protocol, error: `must be a URL such as ${example}` });
+const rate = wholeNumber(1, 1e9);
+const LEVELS = ['debug', 'info', 'warn', 'error', 'silent'] as const;
+
+const environmentSchema = z.object({
+  NODE_ENV: z.string().optional(),
+  PORT: wholeNumber(0, 65535).default(3000),
+  HOST: z.string().default('127.0.0.1'),
+  DATA_DIR: z
+    .string()
+    .regex(/^\P{Cc}+$/u, 'must be a path; write a Windows path without double quotes')
+    .default('.hereabouts'),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'must be a URL such as postgres://user@host/database')
+    .optional(),
+  REDIS_URL: url(/^rediss?$/, 'redis://host:6379').optional(),
+  SMS_WEBHOOK_URL: url(/^https?$/, 'https://host/path').optional(),
+  SMS_WEBHOOK_SECRET: z.string().min(16, 'must have 16 characters or more').optional(),
+  YANDEX_MAPS_KEY: z.string().optional(),
+  MAP_TILES_URL: url(/^https?$/, 'https://host/tiles/').default('https://tiles.api-maps.yandex.ru/v1/tiles/'),
+  SUPPORT_URL: url(/^https?$/, 'https://host/help').optional(),
+  TRUSTED_PROXIES: wholeNumber(0, 10).default(0),
+  LOG_LEVEL: z.enum(LEVELS, `must be one of ${LEVELS.join(', ')}`).default('info'),
+  MESSAGE_RATE_LIMIT: rate.default(LIMITS.messageRate.count),
+  REQUEST_RATE_LIMIT: rate.default(1200),
+  SIGN_IN_RATE_LIMIT: rate.default(3000),
+});
+
+type Environment = Record<string, string | undefined>;
+
+/** Checks the settings. `origin` says where a setting was written, for the message. */
+export function readSettings(environment: Environment, origin: (name: string) => string = () => '') {
+  const given = Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]);
+  const result = environmentSchema.safeParse(Object.fromEntries(given));
+  if (!result.success) {
+    const faults = result.error.issues.map(
+      ({ path: [name], message }) => `${String(name)}${origin(String(name))} ${message}.`,
+    );
+    throw new SetupError([...new Set(faults)].join(' '));
+  }
+  const env = result.data;
+  if (env.REDIS_URL && !env.DATABASE_URL) {
+    throw new SetupError('REDIS_URL needs DATABASE_URL: several nodes cannot share the embedded database.');
+  }
+  if (!env.SMS_WEBHOOK_URL !== !env.SMS_WEBHOOK_SECRET) {
+    throw new SetupError('Set SMS_WEBHOOK_URL and SMS_WEBHOOK_SECRET together.');
+  }
+  return {
+    production: env.NODE_ENV === 'production',
+    port: env.PORT,
+    host: env.HOST,
+    /** Null keeps the embedded database in memory. */
+    dataDir: env.DATA_DIR as string | null,
+    databaseUrl: env.DATABASE_URL,
+    redisUrl: env.REDIS_URL,
+    smsWebhook:
+      env.SMS_WEBHOOK_URL && env.SMS_WEBHOOK_SECRET
+        ? { url: env.SMS_WEBHOOK_URL, secret: env.SMS_WEBHOOK_SECRET }
+        : null,
+    yandexMapsKey: env.YANDEX_MAPS_KEY,
+    mapTilesUrl: env.MAP_TILES_URL,
+    supportUrl: env.SUPPORT_URL ?? '/help',
+    trustedProxies: env.TRUSTED_PROXIES,
+    logLevel: env.LOG_LEVEL,
+    messageRateLimit: env.MESSAGE_RATE_LIMIT,
+    requestRateLimit: env.REQUEST_RATE_LIMIT,
+    signInRateLimit: env.SIGN_IN_RATE_LIMIT,
+  };
+}
+
+export type Settings = ReturnType<typeof readSettings>;
+
+/** Reads the settings from the environment and, for those not set there, from a file if it exists. */
+export function loadSettings(environment: Environment = process.env, file = '.env'): Settings {
+  const lines = existsSync(file) ? new TextDecoder().decode(readFileSync(file)).split(/\r\n?|\n/) : [];
+  const fromFile: Environment = {};
+  const lineOf = new Map<string, number>();
+  lines.forEach((line, index) => {
+    if (/^\s*(#|$)/.test(line)) return;
+    const [name, value] = Object.entries(parseEnv(line.trim()))[0] ?? [];
+    if (!name || !/^\w+$/.test(name)) {
+      throw new SetupError(`Line ${index + 1} of ${file} is not NAME=value. The file must be saved as UTF-8.`);
+    }
+    fromFile[name] = value;
+    if (!(name in environment)) lineOf.set(name, index + 1);
+  });
+  return readSettings({ ...fromFile, ...environment }, (name) =>
+    lineOf.has(name) ? ` (line ${lineOf.get(name)} of ${file})` : '',
+  );
+}
