@@ -1,0 +1,54 @@
+import { randomUUID } from 'node:crypto';
+import { idInput, LIMITS, type Me } from '@hereabouts/contract';
+import { lockActor } from '../../facts/users';
+import { transact, type Context } from '../../platform/context';
+import { fieldRefusal, Refusal } from '../../platform/errors';
+import { heavyWork } from '../../platform/heavy-work';
+import { readMe } from './read-me';
+
+/** libvips reads many more formats, SVG among them. Photos need only these. */
+const PHOTO_LOADERS = ['Jpeg', 'Png', 'Webp', 'Nsgif', 'Heif'].map((format) => `VipsForeignLoad${format}Buffer`);
+
+/** Loaded at the first upload, so that a node that gets none does not hold libvips in memory. */
+async function loadSharp() {
+  const { default: sharp } = await import('sharp');
+  sharp.cache(false);
+  sharp.block({ operation: ['VipsForeignLoad'] });
+  sharp.unblock({ operation: PHOTO_LOADERS });
+  return sharp;
+}
+let sharpLoaded: ReturnType<typeof loadSharp> | undefined;
+
+/** An upright, small square with no metadata: a phone's photo says where it was taken. */
+async function toAvatar(bytes: Uint8Array): Promise<Buffer> {
+  const sharp = await (sharpLoaded ??= loadSharp());
+  const { pixels, side } = LIMITS.avatar;
+  try {
+    const image = sharp(bytes, { limitInputPixels: false, failOn: 'error' });
+    const { width, height } = await image.metadata();
+    if (width * height > pixels) throw fieldRefusal('image', 'too_many_pixels', 'too_large');
+    return await image.autoOrient().resize(side, side).webp().toBuffer();
+  } catch (error) {
+    throw error instanceof Refusal ? error : fieldRefusal('image', 'not_an_image');
+  }
+}
+
+/** Replaces a user's avatar or, with null, removes it. Each has a new random id, so its address can be cached for good. */
+export async function setAvatar(context: Context, userId: string, bytes: Uint8Array | null): Promise<Me> {
+  const avatar = bytes && { id: randomUUID(), userId, image: await heavyWork(() => toAvatar(bytes)) };
+  return transact(context, async (tx) => {
+    const user = await lockActor(tx, userId, 'active');
+    const avatarId = avatar?.id ?? null;
+    await tx.db.deleteFrom('avatars').where('userId', '=', userId).execute();
+    if (avatar) await tx.db.insertInto('avatars').values(avatar).execute();
+    await tx.db.updateTable('users').set({ avatarId }).where('id', '=', userId).execute();
+    return readMe(tx, { ...user, avatarId });
+  });
+}
+
+export async function readAvatar({ db }: Context, rawId: string): Promise<Buffer> {
+  const id = idInput.safeParse(rawId).data;
+  const avatar = id && (await db.selectFrom('avatars').select('image').where('id', '=', id).executeTakeFirst());
+  if (!avatar) throw new Refusal('not_found');
+  return avatar.image;
+}

@@ -1,0 +1,33 @@
+import { lockUserAndRooms } from '../../facts/users';
+import { transact, type Context } from '../../platform/context';
+import { endSessionsOf } from '../auth/sessions';
+import { forgetBlocksBy } from '../moderation/carry-over';
+import { forgetNoticesOf } from '../notices/inbox';
+import { forgetRewardsOf } from '../rewards/score';
+import { withdrawDeleted } from '../rooms/withdraw-user';
+import { keepFormerAccount } from './former-accounts';
+
+const ERASED = { phone: null, username: null, avatarId: null, birthYear: null, status: 'deleted' } as const;
+
+/** Messages, lines and others' notices name their author by id alone, so emptying the user's row renames them all. */
+export function deleteAccount(context: Context, userId: string): Promise<void> {
+  return transact(context, async (tx) => {
+    const { user, rooms } = await lockUserAndRooms(tx, userId);
+    const { phone } = await tx.db
+      .selectFrom('users')
+      .select('phone')
+      .where('id', '=', userId)
+      .executeTakeFirstOrThrow();
+    if (phone === null) return;
+
+    await keepFormerAccount(tx, user, phone);
+    await tx.db.updateTable('users').set(ERASED).where('id', '=', userId).execute();
+    await tx.db.deleteFrom('avatars').where('userId', '=', userId).execute();
+    await tx.db.deleteFrom('supportRequests').where('userId', '=', userId).execute();
+    await endSessionsOf(tx, userId);
+    await withdrawDeleted(tx, { ...user, ...ERASED }, rooms);
+    await forgetBlocksBy(tx, userId);
+    await forgetRewardsOf(tx, userId);
+    await forgetNoticesOf(tx, userId);
+  });
+}

@@ -1,0 +1,36 @@
+import type { Api } from '../../platform/api';
+import type { Context } from '../../platform/context';
+import { testCodeFor } from '../auth/test-code';
+import { readAvatar, setAvatar } from './avatar';
+import { deleteAccount } from './delete-account';
+import { forgetFormerAccounts } from './former-accounts';
+import { hostSettings } from './host-settings';
+import { isUsernameFree, setFilterLevel, setProfile } from './profile';
+import { readMe } from './read-me';
+import { signIn } from './sign-in';
+import { askSupport } from './support';
+
+export function serveAccount(api: Api, context: Context): void {
+  api.route('hostSettings', async ({ request }) =>
+    hostSettings(context.settings, testCodeFor(context, request.headers)),
+  );
+  api.route('verifyCode', ({ request, body }) => signIn(context, body, testCodeFor(context, request.headers)));
+  api.route('me', ({ caller }) => readMe(context, caller));
+  api.route('setProfile', ({ caller, body }) => setProfile(context, caller.id, body));
+  api.route('checkUsername', async ({ caller, body }) => ({
+    available: await isUsernameFree(context, caller.id, body.username),
+  }));
+  api.route('updateMe', ({ caller, body }) => setFilterLevel(context, caller.id, body.filterLevel));
+  api.route('deleteMe', ({ caller }) => deleteAccount(context, caller.id));
+  api.route('setAvatar', ({ caller, body }) => setAvatar(context, caller.id, body));
+  api.route('removeAvatar', ({ caller }) => setAvatar(context, caller.id, null));
+  api.route('askSupport', ({ caller, body }) => askSupport(context, caller.id, body.message));
+
+  // An image element sends no token, so an avatar is guarded by its random id.
+  api.http.get<{ Params: { id: string } }>('/avatars/:id', async (request, reply) => {
+    const image = await readAvatar(context, request.params.id);
+    return reply.type('image/webp').header('cache-control', 'private, max-age=31536000, immutable').send(image);
+  });
+
+  api.onSweep(() => forgetFormerAccounts(context));
+}

@@ -1,0 +1,21 @@
+import type { Api } from '../../platform/api';
+import type { Context } from '../../platform/context';
+import { readHistory } from './read-history';
+import { createSendMessage } from './send-message';
+import { createViews, endLapsedViews } from './view-room';
+
+export function serveChat(api: Api, context: Context): void {
+  const sendMessage = createSendMessage(context);
+  const views = createViews(context);
+
+  api.route('messages', ({ caller, params, query }) => readHistory(context, caller, params.id, query));
+  api.events.on('message:send', async (payload, { userId }) => ({ message: await sendMessage(userId, payload) }));
+  api.events.on('room:view', async ({ roomId }, speaker) => {
+    await views.view(speaker, roomId);
+    return {};
+  });
+  api.events.onClose((speaker) => views.view(speaker, null));
+
+  api.onUpkeep(views.renew);
+  api.onSweep(() => endLapsedViews(context));
+}

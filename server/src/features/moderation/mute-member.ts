@@ -1,0 +1,38 @@
+import { MINUTE } from '@hereabouts/contract';
+import type { Seat } from '../../facts/seats';
+import { transact, type Context } from '../../platform/context';
+import { Refusal } from '../../platform/errors';
+import { later, stillAhead } from '../../rules/time';
+import { notify } from '../notices/notify';
+import { requireOpen } from '../rooms/own-room';
+import { lockTarget } from './target';
+
+/** Mutes for some minutes or, with null, unmutes. It works on someone who has just left, so that leaving dodges nothing. */
+export function setMute(context: Context, creatorId: string, seat: Seat, minutes: number | null): Promise<Date | null> {
+  return transact(context, async (tx) => {
+    const { room, now } = await lockTarget(tx, creatorId, seat);
+    requireOpen(room, now);
+    const { roomId, userId } = seat;
+    const before = await tx.db
+      .selectFrom('memberships')
+      .select(['mutedUntil', 'leftAt'])
+      .where((row) => row.and({ roomId, userId }))
+      .executeTakeFirst();
+    if (!before) throw new Refusal('not_found', { message: 'That person is not in this room.' });
+    const until = minutes === null ? null : later(now, minutes * MINUTE);
+    if (!until && !stillAhead(before.mutedUntil, now)) return null;
+
+    await tx.db
+      .updateTable('memberships')
+      .set({ mutedUntil: until })
+      .where((row) => row.and({ roomId, userId }))
+      .execute();
+    tx.tell(before.leftAt ? [creatorId] : [creatorId, userId], 'member:muted', {
+      roomId,
+      userId,
+      until: until?.toISOString() ?? null,
+    });
+    if (!before.leftAt) await notify(tx, [until ? { ...seat, kind: 'muted', until } : { ...seat, kind: 'unmuted' }]);
+    return until;
+  });
+}

@@ -1,0 +1,13 @@
+import type { Seat } from '../../facts/seats';
+import { transact, type Context } from '../../platform/context';
+import { notify } from '../notices/notify';
+import { endMembership } from '../rooms/leave-room';
+import { lockTarget } from './target';
+
+/** A removed member can join again. */
+export function removeMember(context: Context, creatorId: string, seat: Seat): Promise<void> {
+  return transact(context, async (tx) => {
+    const { room, target } = await lockTarget(tx, creatorId, seat);
+    if (await endMembership(tx, room, target, 'removed')) await notify(tx, [{ ...seat, kind: 'removed' }]);
+  });
+}

@@ -1,0 +1,34 @@
+import type { Api } from '../../platform/api';
+import { present } from '../../platform/collections';
+import type { Context } from '../../platform/context';
+import { leaveRoom } from '../rooms/leave-room';
+import { banFromRoom, liftBan, listBans } from './bans';
+import { blockUser, listBlocks, unblockUser } from './blocks';
+import { setMute } from './mute-member';
+import { removeMember } from './remove-member';
+import { fileReport } from './reports';
+
+const seatIn = ({ id, userId }: { id: string; userId: string }) => ({ roomId: id, userId });
+
+export function serveModeration(api: Api, context: Context): void {
+  api.route('endMembership', ({ caller, params }) =>
+    params.userId === caller.id
+      ? leaveRoom(context, caller.id, params.id)
+      : removeMember(context, caller.id, seatIn(params)),
+  );
+  api.route('mute', async ({ caller, params, body }) => {
+    const until = await setMute(context, caller.id, seatIn(params), body.minutes);
+    return { until: present(until).toISOString() };
+  });
+  api.route('unmute', ({ caller, params }) => setMute(context, caller.id, seatIn(params), null));
+  api.route('bans', ({ caller, params, query }) => listBans(context, caller, params.id, query));
+  api.route('ban', ({ caller, params }) => banFromRoom(context, caller.id, seatIn(params)));
+  api.route('unban', ({ caller, params }) => liftBan(context, caller.id, seatIn(params)));
+
+  api.route('blocks', ({ caller }) => listBlocks(context, caller.id));
+  api.route('block', ({ caller, params }) => blockUser(context, { blockerId: caller.id, blockedId: params.userId }));
+  api.route('unblock', ({ caller, params }) =>
+    unblockUser(context, { blockerId: caller.id, blockedId: params.userId }),
+  );
+  api.route('report', ({ caller, body }) => fileReport(context, caller, body));
+}

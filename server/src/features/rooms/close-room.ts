@@ -1,0 +1,44 @@
+import type { CloseReason, RoomDetail } from '@hereabouts/contract';
+import { lockRoom, memberIdsOf, type RoomRecord } from '../../facts/rooms';
+import { transact, type Context, type Transaction } from '../../platform/context';
+import { Refusal } from '../../platform/errors';
+import { closingOf, hiddenFrom } from '../../rules/closing';
+import { earlier } from '../../rules/time';
+import { notify } from '../notices/notify';
+import { tellOnlookers } from './onlookers';
+import { lockOwnRoom } from './own-room';
+import { readRoom } from './read-rooms';
+
+/** Closes a locked room, unless it is closed. One that was already due to close keeps that time and reason. */
+export async function closeLockedRoom(tx: Transaction, room: RoomRecord, reason: CloseReason): Promise<void> {
+  if (room.closedAt) return;
+  const now = tx.clock.now();
+  const closing = closingOf(room, now) ?? { at: now, reason };
+  await tellOnlookers(tx, room, earlier(closing.at, 1));
+  const closed = { closedAt: closing.at, closeReason: closing.reason };
+  Object.assign(room, closed);
+  await tx.db
+    .updateTable('rooms')
+    .set({ ...closed, reach: null, creatorOutsideSince: null, checkAt: hiddenFrom(closing) })
+    .where('id', '=', room.id)
+    .execute();
+  tx.tell(await memberIdsOf(tx, room.id), 'room:closed', { roomId: room.id, reason: closing.reason });
+}
+
+export function closeOwnRoom(context: Context, creatorId: string, roomId: string): Promise<RoomDetail> {
+  return transact(context, async (tx) => {
+    const { room, creator } = await lockOwnRoom(tx, creatorId, roomId);
+    await closeLockedRoom(tx, room, 'manual');
+    return readRoom(tx, creator, roomId);
+  });
+}
+
+export function closeRoomAsOperator(context: Context, roomId: string): Promise<void> {
+  return transact(context, async (tx) => {
+    const room = await lockRoom(tx, roomId);
+    if (!room) throw new Refusal('not_found');
+    const wasOpen = !closingOf(room, tx.clock.now());
+    await closeLockedRoom(tx, room, 'operator');
+    if (wasOpen) await notify(tx, [{ userId: room.creatorId, kind: 'closed_by_operator', roomId }]);
+  });
+}

@@ -1,0 +1,47 @@
+import type { ServerPayloads } from '@hereabouts/contract';
+import { lockRoom, type RoomRecord } from '../../facts/rooms';
+import { seenRoom } from '../../facts/standings';
+import { lockActor } from '../../facts/users';
+import type { User } from '../../platform/caller';
+import { transact, type Context, type Transaction } from '../../platform/context';
+import { closingOf } from '../../rules/closing';
+import { draftLine, post } from '../chat/post';
+import { settleChatNotices } from '../notices/inbox';
+import { closeLockedRoom } from './close-room';
+import { storeMemberCounts } from './store-joins';
+
+/** Takes a user out of a room, both locked. Returns whether they were in it. The line never says why they went. */
+export async function endMembership(
+  tx: Transaction,
+  room: RoomRecord,
+  user: User,
+  reason: ServerPayloads['member:removed']['reason'],
+): Promise<boolean> {
+  const now = tx.clock.now();
+  if (user.id === room.creatorId) await closeLockedRoom(tx, room, 'creator_left');
+  const ended = await tx.db
+    .updateTable('memberships')
+    .set({ leftAt: now })
+    .where('roomId', '=', room.id)
+    .where('userId', '=', user.id)
+    .where('leftAt', 'is', null)
+    .returning(['roomId', 'userId'])
+    .execute();
+  if (ended.length === 0) return false;
+  room.memberCount--;
+  await storeMemberCounts(tx, [room]);
+  await settleChatNotices(tx, ended);
+  if (!closingOf(room, now)) await post(tx, [draftLine(room, user, 'left', now)], now);
+  tx.tell([user.id], 'member:removed', { roomId: room.id, reason });
+  return true;
+}
+
+/** A creator's leaving closes the room. Leaving a room that you can see but are not in does nothing. */
+export function leaveRoom(context: Context, userId: string, roomId: string): Promise<void> {
+  return transact(context, async (tx) => {
+    const found = await lockRoom(tx, roomId);
+    const user = await lockActor(tx, userId);
+    const { room } = await seenRoom(tx, found, user, tx.clock.now());
+    await endMembership(tx, room, user, 'left');
+  });
+}

@@ -1,0 +1,83 @@
+import type { AddressInfo } from 'node:net';
+import type { FastifyInstance } from 'fastify';
+import { sql } from 'kysely';
+import { serveAccount } from './features/account/routes';
+import { createAuthenticator } from './features/auth/authenticate';
+import { serveAuth } from './features/auth/routes';
+import { serveChat } from './features/chat/routes';
+import { serveModeration } from './features/moderation/routes';
+import { serveNotices } from './features/notices/routes';
+import { wipePings } from './features/rooms/record-ping';
+import { serveRooms } from './features/rooms/routes';
+import { openContext, type Overrides } from './open-context';
+import type { Api } from './platform/api';
+import { createBackstop } from './platform/backstop';
+import type { Context } from './platform/context';
+import { codeOf, overloaded, SetupError } from './platform/errors';
+import { WEB_FOLDER } from './platform/folders';
+import { createHttp } from './platform/http/create-http';
+import { routeServer } from './platform/http/routes';
+import { serveWebApp } from './platform/http/web-app';
+import { serveEvents } from './platform/realtime/events';
+import type { Settings } from './platform/settings';
+import { createSweeper } from './platform/sweeper';
+
+export type RunningServer = {
+  url: string;
+  context: Context;
+  http: FastifyInstance;
+  /** Runs every background chore now. */
+  sweep(): Promise<void>;
+  /** Finishes the work under way, then stops. */
+  close(): Promise<void>;
+};
+
+const FEATURES = [serveAccount, serveModeration, serveRooms, serveChat, serveNotices, serveAuth];
+
+async function listen(http: FastifyInstance, { host, port }: Settings): Promise<string> {
+  await http.listen({ host, port }).catch((error: unknown) => {
+    if (codeOf(error) === 'EADDRINUSE') throw new SetupError(`Port ${port} is in use. Set PORT to another.`);
+    throw codeOf(error).startsWith('E')
+      ? new SetupError(`Cannot listen on ${host}:${port} (${codeOf(error)}). Check HOST and PORT.`)
+      : error;
+  });
+  const name = { '0.0.0.0': '127.0.0.1', '::': '[::1]' }[host] ?? (host.includes(':') ? `[${host}]` : host);
+  return `http://${name}:${(http.server.address() as AddressInfo).port}`;
+}
+
+export async function startServer(settings: Settings, overrides: Overrides = {}): Promise<RunningServer> {
+  const { context, database } = await openContext(settings, overrides);
+  const http = await createHttp(context);
+  const authenticate = createAuthenticator(context);
+  const backstop = createBackstop(context);
+  const sweeper = createSweeper(context);
+  const events = serveEvents(context, authenticate, backstop);
+  const route = routeServer(http, context, authenticate, backstop);
+
+  const api: Api = { http, route, events, onSweep: sweeper.onSweep, onUpkeep: sweeper.onUpkeep };
+  for (const serve of FEATURES) serve(api, context);
+  sweeper.onUpkeep(database.tidy);
+  await serveWebApp(http, overrides.webFolder ?? WEB_FOLDER);
+  http.get('/health', async () => {
+    await sql`select`.execute(context.db);
+    if (!context.realtime.linked()) throw overloaded();
+    return { status: 'ok' };
+  });
+  context.realtime.io.attach(http.server);
+
+  async function close(): Promise<void> {
+    await Promise.all([sweeper.stop(), events.drain(), http.close()]);
+    if (database.embedded) await wipePings(context);
+    await context.realtime.close();
+    await database.close();
+  }
+
+  try {
+    const url = await listen(http, settings);
+    sweeper.start();
+    return { url, context, http, sweep: sweeper.runAll, close };
+  } catch (error) {
+    await close();
+    throw error;
+  }
+}
