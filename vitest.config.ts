@@ -1,0 +1,22 @@
+import { defineConfig } from 'vitest/config';
+
+const patience = { testTimeout: 120_000, hookTimeout: 120_000, expect: { poll: { timeout: 20_000 } } };
+/** Tests that start their own databases, or need none, gain nothing from a second pass. */
+const RUN_ONCE = [
+  'contract/**/*.test.ts',
+  'bench/**/*.test.ts',
+  'server/test/{hosting,rules}/**/*.test.ts',
+  'server/test/profanity*.test.ts',
+];
+const onEachDatabase = { ...patience, include: ['server/test/**/*.test.ts'], exclude: RUN_ONCE };
+
+// The embedded database has one connection, which hides races, so the server's tests also run on PostgreSQL.
+export default defineConfig({
+  test: {
+    projects: [
+      { test: { ...patience, name: 'once', include: RUN_ONCE } },
+      { test: { ...onEachDatabase, name: 'embedded' } },
+      { test: { ...onEachDatabase, name: 'postgres', globalSetup: 'server/test/support/postgres-setup.ts' } },
+    ],
+  },
+});
