@@ -74,7 +74,8 @@ export function createHistory({ queryClient, keyOf, fetchPage, clock }: HistoryD
   function advance(roomId: string, lastSeq: number, change = (held: Timeline) => held) {
     const room = loaded(roomId);
     if (!room) return;
-    const lacksSome = () => !room.query.state.data || isBehind(room.query.state.data);
+    // A need that is still there is a reading that failed, and this is a chance to try again.
+    const lacksSome = () => !room.query.state.data || isBehind(room.query.state.data) || room.sync.hasNeeds();
     room.sync.update(change, lastSeq);
     if (!lacksSome() || room.awaitsGap) return;
     room.awaitsGap = true;

@@ -56,6 +56,7 @@ export function createRoomSync({ read, write, fetchPage }: Dependencies) {
 
   return {
     need: (need: Need) => void needs.add(need),
+    hasNeeds: () => needs.size > 0,
     isFetching: () => running !== null,
     /** Meets every need, including those that arise meanwhile. */
     settle: () => (running ??= run().finally(() => (running = null))),
