@@ -1,6 +1,5 @@
 import type { Fix } from '@hereabouts/contract';
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
-import { STORAGE_KEYS } from '../../app/src/shared/storage/keys';
 import { startTestServer, TEST_CODE, type TestPerson, type TestServer } from '../../server/test/support';
 import { SIZES, type Size, type Theme } from './sizes';
 
@@ -41,7 +40,7 @@ export async function moveTo(page: Page, fix: Fix) {
 async function storedSession(server: TestServer, { phone }: TestPerson) {
   await server.call('requestCode', { body: { phone } });
   const { me, ...tokens } = await server.call('verifyCode', { body: { phone, code: TEST_CODE } });
-  return { [STORAGE_KEYS.tokens]: JSON.stringify(tokens), [`${STORAGE_KEYS.accountPrefix}me`]: JSON.stringify(me) };
+  return { 'hereabouts.v1.tokens': JSON.stringify(tokens), 'hereabouts.v1.account.me': JSON.stringify(me) };
 }
 
 export const test = base.extend<Fixtures, { running: { server?: TestServer; env?: string } }>({
