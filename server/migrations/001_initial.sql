@@ -192,27 +192,6 @@ create table support_requests (
 create index support_queue on support_requests (state, created_at, id);
 create index support_of_user on support_requests (user_id);
 
-create table point_events (
-  id bigint generated always as identity,
-  user_id uuid not null,
-  kind text not null check (kind in ('room_created', 'message_sent', 'room_explored')),
-  room_id uuid,
-  points int not null,
-  created_at timestamptz not null
-);
-create index point_events_of_user on point_events (user_id);
-
--- A user has a row once they have earned a point. It is written only under the user's lock.
-create table scores (
-  user_id uuid primary key references users,
-  points int not null,
-  week int not null, -- weeks since the epoch, from Monday in UTC: the week that weekly_points counts
-  weekly_points int not null,
-  day int not null, -- UTC days since the epoch: the day that the two counts below are for
-  rooms_today int not null,
-  messages_today int not null
-);
-
 -- A user has a row once they have changed a default.
 create table notification_prefs (
   user_id uuid primary key references users,

@@ -7,6 +7,7 @@ import { serveAuth } from './features/auth/routes';
 import { serveChat } from './features/chat/routes';
 import { serveModeration } from './features/moderation/routes';
 import { serveNotices } from './features/notices/routes';
+import { serveRewards } from './features/rewards/routes';
 import { wipePings } from './features/rooms/record-ping';
 import { serveRooms } from './features/rooms/routes';
 import { openContext, type Overrides } from './open-context';
@@ -32,7 +33,7 @@ export type RunningServer = {
   close(): Promise<void>;
 };
 
-const FEATURES = [serveAccount, serveModeration, serveRooms, serveChat, serveNotices, serveAuth];
+const FEATURES = [serveAccount, serveModeration, serveRooms, serveChat, serveRewards, serveNotices, serveAuth];
 
 async function listen(http: FastifyInstance, { host, port }: Settings): Promise<string> {
   await http.listen({ host, port }).catch((error: unknown) => {

@@ -1,10 +1,13 @@
 import { lockUser, lockUserAndRooms } from '../../facts/users';
 import type { User } from '../../platform/caller';
 import { transact, type Context, type Transaction } from '../../platform/context';
+import { setRanked } from '../rewards/ranking';
 import { withdrawSuspended } from '../rooms/withdraw-user';
 
 /** For a deleted account, a suspension applies to what is kept of its number, if anything is. */
-async function setSuspended({ db }: Transaction, user: User, suspended: boolean): Promise<void> {
+async function setSuspended(tx: Transaction, user: User, suspended: boolean): Promise<void> {
+  const { db } = tx;
+  await setRanked(tx, user.id, !suspended);
   if (user.status === 'deleted')
     await db.updateTable('formerAccounts').set({ suspended }).where('userId', '=', user.id).execute();
   else

@@ -1,71 +1,103 @@
-import { DAY } from '@hereabouts/contract';
+import type { LatLng } from '@hereabouts/contract';
 import { sql } from 'kysely';
 import type { RoomRecord } from '../../facts/rooms';
 import type { Transaction } from '../../platform/context';
-import { anyId, batchOf } from '../../platform/database/sql';
-import type { Row } from '../../platform/database/tables';
+import { anyId, batchOf, snakeCase } from '../../platform/database/sql';
+import { boundaryOf } from '../../rules/position';
+import { grantAchievements } from './achievements';
+import { achievementsReached } from './catalogue';
+import { earn, emptyScore, isNewCity, tallyOf, type DeedKind, type Score } from './earn';
+import { movesOf } from './ranking';
 
 /** Something that earns points. The caller leaves out guests, and rooms that were explored before. */
-export type Deed = { userId: string; kind: Row<'pointEvents'>['kind']; room: RoomRecord };
+export type Deed = { userId: string; kind: DeedKind; room: RoomRecord };
 
-const POINTS = { room_created: 10, message_sent: 1, room_explored: 5 };
-const ROOMS_A_DAY = 5;
-const MESSAGES_A_DAY = 100;
+type Earner = Score & { cities: LatLng[] };
+type PointEvent = { userId: string; kind: DeedKind; roomId: string; points: number };
 
-export const dayOf = (time: Date): number => Math.floor(time.getTime() / DAY);
-/** The epoch was a Thursday, three days into its week. */
-export const weekOf = (time: Date): number => Math.floor((dayOf(time) + 3) / 7);
-
-const events = batchOf('event', { userId: 'uuid', kind: 'text', roomId: 'uuid', points: 'int' });
-const totals = batchOf('total', {
-  userId: 'uuid',
+const FIGURES = {
   points: 'int',
   week: 'int',
   weeklyPoints: 'int',
   day: 'int',
   roomsToday: 'int',
   messagesToday: 'int',
-});
+  streak: 'int',
+  roomsCreated: 'int',
+  messagesSent: 'int',
+  roomsExplored: 'int',
+  cityRoomIds: 'uuid[]',
+  bestWeek: 'int',
+  activeDays: 'int',
+  bestStreak: 'int',
+  achievements: 'int',
+} as const satisfies Record<Exclude<keyof Score, 'userId'>, string>;
 
-/** Pays for deeds within the daily caps, in the commit that does them. Their users must be locked. */
-export async function awardPoints(tx: Transaction, deeds: Deed[], now: Date): Promise<void> {
-  if (deeds.length === 0) return;
-  const [day, week] = [dayOf(now), weekOf(now)];
-  const ids = anyId(deeds.map((deed) => deed.userId));
-  const stored = await tx.db.selectFrom('scores').selectAll().where('userId', '=', ids).execute();
-  const scores = new Map(stored.map((score) => [score.userId, score]));
-  const changed = new Set<Row<'scores'>>();
-  const paid = [];
-  for (const { userId, kind, room } of deeds) {
-    const score = scores.get(userId) ?? {
-      userId,
-      points: 0,
-      week,
-      weeklyPoints: 0,
-      day,
-      roomsToday: 0,
-      messagesToday: 0,
-    };
-    scores.set(userId, score);
-    if (score.day < day) Object.assign(score, { day, roomsToday: 0, messagesToday: 0 });
-    if (score.week < week) Object.assign(score, { week, weeklyPoints: 0 });
-    if (kind === 'room_created' && score.roomsToday >= ROOMS_A_DAY) continue;
-    if (kind === 'message_sent' && score.messagesToday >= MESSAGES_A_DAY) continue;
-    if (kind === 'room_created') score.roomsToday++;
-    if (kind === 'message_sent') score.messagesToday++;
-    score.points += POINTS[kind];
-    score.weeklyPoints += POINTS[kind];
-    changed.add(score);
-    paid.push({ userId, kind, roomId: room.id, points: POINTS[kind] });
-  }
-  if (paid.length === 0) return;
+const events = batchOf('event', { userId: 'uuid', kind: 'text', roomId: 'uuid', points: 'int' });
+const totals = batchOf('total', { userId: 'uuid', ...FIGURES });
+const figuresOf = (prefix: string) =>
+  sql.raw(
+    Object.keys(FIGURES)
+      .map((name) => prefix + snakeCase(name))
+      .join(', '),
+  );
+const [COLUMNS, NEW_VALUES] = [figuresOf(''), figuresOf('excluded.')];
+
+async function loadEarners({ db }: Transaction, deeds: Deed[]): Promise<Map<string, Earner>> {
+  const exploring = deeds.some((deed) => deed.kind === 'room_explored');
+  const { rows } = await sql<Earner>`
+    select user_id, ${COLUMNS}, array(
+      select json_build_object('lat', center_lat, 'lng', center_lng) from rooms
+      where ${exploring} and id = any(city_room_ids)) as cities
+    from scores where user_id = ${anyId(deeds.map((deed) => deed.userId))}`.execute(db);
+  return new Map(rows.map((row) => [row.userId, row]));
+}
+
+/** One statement: the events, the new totals, and the moves on the leaderboards from the old totals to the new. */
+async function store({ db }: Transaction, paid: PointEvent[], scores: Score[], now: Date): Promise<void> {
   await sql`
     with logged as (
       insert into point_events (user_id, kind, room_id, points, created_at)
-      select user_id, kind, room_id, points, ${now} from ${events(paid)})
-    insert into scores (user_id, points, week, weekly_points, day, rooms_today, messages_today)
-    select user_id, points, week, weekly_points, day, rooms_today, messages_today from ${totals([...changed])}
-    on conflict (user_id) do update
-    set (points, week, weekly_points, day, rooms_today, messages_today) = (excluded.points, excluded.week,
-      excluded.weekly_points, excluded.day, excluded.rooms_today, excluded.messages_today)`.execute(tx.db);
+      select user_id, kind, room_id, points, ${now} from ${events(paid)} order by place
+      returning id, user_id),
+    before as (select * from scores where user_id = ${anyId(scores.map((score) => score.userId))}),
+    after as (
+      insert into scores (user_id, ${COLUMNS}, all_key, week_key)
+      select user_id, ${COLUMNS}, rank_key(points, last_id), rank_key(weekly_points, last_id)
+      from ${totals(scores)} join (select user_id, max(id) as last_id from logged group by user_id) latest using (user_id)
+      on conflict (user_id) do update
+      set (${COLUMNS}, all_key, week_key) = (${NEW_VALUES}, excluded.all_key, excluded.week_key)
+      returning *)
+    insert into rank_moves ${movesOf('before', -1)} union all ${movesOf('after', 1)}`.execute(db);
+}
+
+/** Pays for deeds within the daily caps and grants what they unlock, in the commit that does them. Lock their users first. */
+export async function awardPoints(tx: Transaction, deeds: Deed[], now: Date): Promise<void> {
+  if (deeds.length === 0) return;
+  const earners = await loadEarners(tx, deeds);
+  const changed = new Set<Earner>();
+  const paid: PointEvent[] = [];
+  for (const { userId, kind, room } of deeds) {
+    const earner = earners.get(userId) ?? { ...emptyScore(userId), cities: [] };
+    earners.set(userId, earner);
+    const points = earn(earner, kind, now);
+    if (points === 0) continue;
+    if (kind === 'room_explored' && isNewCity(boundaryOf(room).center, earner.cities)) {
+      earner.cities.push(boundaryOf(room).center);
+      earner.cityRoomIds.push(room.id);
+    }
+    changed.add(earner);
+    paid.push({ userId, kind, roomId: room.id, points });
+  }
+  if (paid.length === 0) return;
+
+  // Comparing counts needs no query, and also grants one that a release adds below where a user already stands.
+  const due = [...changed].flatMap((earner) => {
+    const reached = achievementsReached(tallyOf(earner));
+    if (reached.length === earner.achievements) return [];
+    earner.achievements = reached.length;
+    return reached.map(({ id }) => ({ userId: earner.userId, achievementId: id }));
+  });
+  await store(tx, paid, [...changed], now);
+  await grantAchievements(tx, due, now);
 }

@@ -1,7 +1,7 @@
 import * as glyphs from '@mdi/js';
 
 /** The figures that achievements are measured by. None ever goes down, and only actions that earn points count. */
-export interface Tally {
+export type Tally = {
   roomsCreated: number;
   messagesSent: number;
   roomsExplored: number;
@@ -10,10 +10,10 @@ export interface Tally {
   bestWeek: number;
   activeDays: number;
   bestStreak: number;
-}
+};
 export type RuleKind = keyof Tally;
 
-export interface AchievementRule {
+export type AchievementRule = {
   id: string;
   name: string;
   description: string;
@@ -23,7 +23,7 @@ export interface AchievementRule {
   tier: number;
   /** An SVG path on a 24-point square. */
   glyph: string;
-}
+};
 
 /** How far a room's centre must be from every city counted before to count as another. */
 export const CITY_APART_KM = 50;
@@ -108,5 +108,5 @@ export const ACHIEVEMENTS: readonly AchievementRule[] = (Object.keys(TIERS) as R
 
 export const ACHIEVEMENTS_BY_ID = new Map(ACHIEVEMENTS.map((rule) => [rule.id, rule]));
 
-export const achievementsCrossed = (before: Tally, after: Tally): AchievementRule[] =>
-  ACHIEVEMENTS.filter(({ kind, threshold }) => before[kind] < threshold && threshold <= after[kind]);
+export const achievementsReached = (tally: Tally): AchievementRule[] =>
+  ACHIEVEMENTS.filter(({ kind, threshold }) => tally[kind] >= threshold);

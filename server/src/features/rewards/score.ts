@@ -1,17 +1,25 @@
 import type { Me } from '@hereabouts/contract';
 import type { Context, Transaction } from '../../platform/context';
-import { weekOf } from './award-points';
+import { weeklyPointsOf } from './earn';
+import { setRanked } from './ranking';
+import { TITLE_RANK, titleOf } from './titles';
 
 export async function scoreOf(
   { db, clock }: Context,
   userId: string,
 ): Promise<Pick<Me, 'points' | 'weeklyPoints' | 'title'>> {
-  const score = await db.selectFrom('scores').selectAll().where('userId', '=', userId).executeTakeFirst();
-  const weeklyPoints = score?.week === weekOf(clock.now()) ? score.weeklyPoints : 0;
-  return { points: score?.points ?? 0, weeklyPoints, title: null };
+  const score = await db
+    .selectFrom('scores')
+    .select(['points', 'week', 'weeklyPoints', TITLE_RANK.as('rank')])
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+  if (!score) return { points: 0, weeklyPoints: 0, title: null };
+  return { points: score.points, weeklyPoints: weeklyPointsOf(score, clock.now()), title: titleOf(score.rank) };
 }
 
-export async function forgetRewardsOf({ db }: Transaction, userId: string): Promise<void> {
-  await db.deleteFrom('pointEvents').where('userId', '=', userId).execute();
-  await db.deleteFrom('scores').where('userId', '=', userId).execute();
+export async function forgetRewardsOf(tx: Transaction, userId: string): Promise<void> {
+  await setRanked(tx, userId, false);
+  for (const table of ['pointEvents', 'scores', 'userAchievements'] as const) {
+    await tx.db.deleteFrom(table).where('userId', '=', userId).execute();
+  }
 }

@@ -3,9 +3,9 @@ import { sql, type RawBuilder } from 'kysely';
 /** The right side of `=` for a list of ids. Unlike `in`, it keeps a statement's text the same for every list. */
 export const anyId = (ids: Iterable<string>) => sql<string>`any(${[...ids]}::uuid[])`;
 
-type SqlType = 'uuid' | 'text' | 'int' | 'float8' | 'boolean' | 'timestamptz' | 'jsonb';
+type SqlType = 'uuid' | 'uuid[]' | 'text' | 'int' | 'float8' | 'boolean' | 'timestamptz' | 'jsonb';
 
-const snakeCase = (name: string) => name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+export const snakeCase = (name: string) => name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 
 /**
  * Declares a table made of many objects, to write or look up all of them in one statement. The result turns the objects

@@ -117,6 +117,33 @@ export type Tables = {
     day: number;
     roomsToday: number;
     messagesToday: number;
+    roomsCreated: number;
+    messagesSent: number;
+    roomsExplored: number;
+    cityRoomIds: string[];
+    bestWeek: number;
+    activeDays: number;
+    streak: number;
+    bestStreak: number;
+    achievements: number;
+    ranked: Generated<boolean>;
+    allKey: string;
+    weekKey: string;
+  };
+  userAchievements: { userId: string; achievementId: string; earnedAt: Date };
+  rankSpans: { board: number; firstKey: string; size: number };
+  rankMoves: { board: number; key: string; change: number };
+  operators: { id: string; name: string; passwordHash: string; createdAt: Date };
+  operatorSessions: { tokenHash: Buffer; operatorId: string; expiresAt: Date };
+  operatorSignIns: { subject: Buffer; tries: number; resetsAt: Date };
+  operatorActions: {
+    id: Generated<string>;
+    operatorName: string;
+    action: 'suspend' | 'restore' | 'close_room' | 'action_report' | 'dismiss_report' | 'close_request';
+    userId: string | null;
+    roomId: string | null;
+    reportId: string | null;
+    createdAt: Date;
   };
   notificationPrefs: NoticePrefs & { userId: string; pushToken: string | null };
   inbox: {
