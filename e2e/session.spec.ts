@@ -1,0 +1,169 @@
+import { readFileSync } from 'node:fs';
+import { HOUR } from '@hereabouts/contract';
+import { restoreUser, suspendUser } from '../server/src/features/account/suspension';
+import { expect, expectAccessible, newPlace, settle, test } from './support';
+
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+const heading = (page, name) => page.getByRole('heading', { name, exact: true });
+const tab = (page, name) => page.getByRole('tab', { name });
+
+test("a screen's requests and the socket meet an expired token at once, and make one refresh", async ({
+  server,
+  openApp,
+}) => {
+  const at = newPlace();
+  const person = await server.signUp({ at });
+  const room = await person.createRoom();
+  const refreshes = [];
+  const refused = [];
+  const page = await openApp(person, {
+    at,
+    path: `rooms/${room.id}/chat`,
+    prepare(fresh) {
+      server.clock.advance(HOUR);
+      fresh.on('request', (request) => request.url().endsWith('/auth/refresh') && refreshes.push(request));
+      fresh.on('response', (response) => response.status() === 401 && refused.push(response));
+    },
+  });
+  await person.ping();
+  await expect(page.getByText(room.name).last()).toBeVisible();
+  await expect.poll(async () => (await server.context.realtime.io.in(person.id).fetchSockets()).length).toBe(1);
+  expect(refused.length).toBeGreaterThan(1);
+  expect(refreshes).toHaveLength(1);
+});
+
+test('an unanswered refresh shows the offline banner, and only a refused one returns to Welcome', async ({
+  server,
+  openApp,
+}) => {
+  const person = await server.signUp();
+  const page = await openApp(person, {
+    path: 'settings',
+    async prepare(fresh) {
+      server.clock.advance(HOUR);
+      await fresh.route(/\/(auth\/refresh|config)$/, (route) => route.abort('timedout'));
+    },
+  });
+  await expect(page.getByText('You are offline').last()).toBeVisible();
+  await page.unrouteAll();
+  await expect(page.getByRole('switch', { name: 'New messages' })).toBeVisible();
+  await expect(page.getByText('You are offline')).toHaveCount(0);
+
+  await person.call('deleteMe');
+  await expect(page.getByTestId('phone-input')).toBeVisible();
+});
+
+test('a suspended account can still write to support, and comes back by itself when restored', async ({
+  server,
+  openApp,
+}) => {
+  const person = await server.signUp();
+  const page = await openApp(person, { path: 'inbox' });
+  await expect(page.getByText('Nothing new')).toBeVisible();
+
+  await suspendUser(server.context, person.id);
+  await expect(heading(page, 'Your account is suspended')).toBeVisible();
+  await expect(button(page, 'Delete account')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Contact support').click();
+  await page.getByLabel('How can we help?').fill('It was not me');
+  await button(page, 'Send').click();
+  await expect(page.getByText('Your message was sent to support.')).toBeVisible();
+
+  await restoreUser(server.context, person.id);
+  await expect(page.getByText('Nothing new')).toBeVisible();
+});
+
+test('Back, Forward and reload keep your place, and a link has the tabs beneath it', async ({ server, openApp }) => {
+  const page = await openApp(await server.signUp(), { at: newPlace() });
+  await tab(page, 'Leaderboard').click();
+  await button(page, 'Settings').click();
+  await button(page, 'Blocked users').click();
+  await expect(page).toHaveURL('settings/blocked');
+  await page.goBack();
+  await expect(heading(page, 'Settings')).toBeVisible();
+  await page.goBack();
+  await expect(tab(page, 'Leaderboard')).toHaveAttribute('aria-selected', 'true');
+  await page.goForward();
+  await expect(heading(page, 'Settings')).toBeVisible();
+  await page.reload();
+  await button(page, 'Back').click();
+  await expect(tab(page, 'Nearby')).toBeVisible();
+
+  await page.goto('no/such/screen');
+  await expect(tab(page, 'Nearby')).toHaveAttribute('aria-selected', 'true');
+});
+
+test('the tabs are at the bottom up to 899 wide, and a rail from 900', async ({ server, openApp }) => {
+  const page = await openApp(await server.signUp(), { at: newPlace() });
+  const bar = () => page.getByRole('tablist').boundingBox();
+  await page.setViewportSize({ width: 899, height: 800 });
+  await expect.poll(async () => (await bar()).y).toBeGreaterThan(730);
+  await page.setViewportSize({ width: 900, height: 800 });
+  await expect.poll(async () => (await bar()).width).toBeLessThan(130);
+  await expectAccessible(page);
+});
+
+test('a screen that faults shows a retry, and the rest of the app goes on', async ({ server, openApp, pageErrors }) => {
+  const page = await openApp(await server.signUp(), { path: 'settings' });
+  await page.route('**/blocks', (route) => route.fulfill({ json: { blocks: [{ user: null }] } }));
+  await button(page, 'Blocked users').click();
+  await expect(heading(page, 'Something went wrong')).toBeVisible();
+  await expectAccessible(page);
+  expect(pageErrors.splice(0).join()).toContain('TypeError');
+
+  await page.unrouteAll();
+  await button(page, 'Try again').click();
+  await expect(page.getByText('You have not blocked anyone')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(heading(page, 'Settings')).toBeVisible();
+});
+
+test('with no map key the app contacts only its server, and its first load is within 2 MB', async ({
+  server,
+  openApp,
+}) => {
+  const at = newPlace();
+  const room = await (await server.signUp({ at })).createRoom();
+  const addresses = [];
+  const sizes = [];
+  const page = await openApp(await server.signUp(), {
+    at,
+    prepare(fresh) {
+      fresh.on('request', (request) => addresses.push(request.url()));
+      fresh.on('websocket', (socket) => addresses.push(socket.url()));
+      fresh.on('requestfinished', (request) => sizes.push(request.sizes().then((size) => size.responseBodySize)));
+    },
+  });
+  await expect(page.getByTestId('room-row')).toBeVisible();
+  await settle(page);
+  const bytes = (await Promise.all(sizes)).reduce((sum, size) => sum + size, 0);
+  test.info().annotations.push({ type: 'first load', description: `${bytes} bytes` });
+  expect(bytes).toBeGreaterThan(500_000);
+  expect(bytes).toBeLessThanOrEqual(2_000_000);
+
+  for (const path of [`rooms/${room.id}`, 'new-room', 'achievements', 'leaderboard', 'settings']) {
+    await page.goto(path, { waitUntil: 'networkidle' });
+  }
+  const hosts = addresses.filter((address) => !/^(data|blob):/.test(address)).map((address) => new URL(address).host);
+  expect(new Set(hosts)).toEqual(new Set([new URL(server.url).host]));
+});
+
+test('state stored by version 1 opens, even with no answer from the server', async ({ openApp }) => {
+  const stored = JSON.parse(readFileSync(new URL('fixtures/stored-state-v1.json', import.meta.url), 'utf8'));
+  const page = await openApp(null, {
+    stored,
+    path: 'settings',
+    async prepare(fresh) {
+      await fresh.route(
+        ({ pathname }) => !pathname.startsWith('/app/'),
+        (route) => route.abort(),
+      );
+      await fresh.routeWebSocket(/socket\.io/, (socket) => socket.close());
+    },
+  });
+  await expect(page.getByText('marla', { exact: true })).toBeVisible();
+  await expect(page.getByRole('radio', { name: 'Dark' })).toBeChecked();
+  await expect(page.getByRole('radio', { name: 'Strict' })).toBeChecked();
+  await expect(page.getByText('You are offline').last()).toBeVisible();
+});

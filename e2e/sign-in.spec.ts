@@ -1,0 +1,130 @@
+import { MINUTE } from '@hereabouts/contract';
+import { askForCode, expect, expectAccessible, newPhone, newPlace, signIn, test, TEST_CODE } from './support';
+
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+const nearbyTab = (page) => page.getByRole('tab', { name: 'Nearby' });
+
+function bodiesSentTo(page, path) {
+  const bodies = [];
+  page.on('request', (request) => request.url().endsWith(path) && bodies.push(request.postDataJSON()));
+  return bodies;
+}
+
+test('check 1: a phone number and the right code lead to Profile setup, which rejects a duplicate username', async ({
+  server,
+  openApp,
+}) => {
+  await server.signUp({ username: 'marla' });
+  const page = await openApp(null, { at: newPlace() });
+  await expect(page.getByTestId('phone-input')).toBeVisible();
+  await expectAccessible(page);
+  await askForCode(page, newPhone());
+  await expect(page.getByText(`Use the test code ${TEST_CODE}`)).toBeVisible();
+  await expectAccessible(page);
+  await page.getByTestId('code-input').pressSequentially(TEST_CODE);
+
+  await expect(page.getByRole('heading', { name: 'Set up your profile' })).toBeVisible();
+  await page.getByLabel('Username').fill('MARLA');
+  await expect(page.getByText('That username is taken.')).toBeVisible();
+  await page.getByLabel('Birth year').fill('1994');
+  const refused = page.waitForResponse('**/me/profile');
+  await button(page, 'Continue').click();
+  expect((await refused).status()).toBe(409);
+  await expect(page.getByLabel('Username')).toBeFocused();
+  await expect(page.getByLabel('Birth year')).toHaveValue('1994');
+  await expectAccessible(page);
+
+  await page.getByLabel('Username').fill('marla_b');
+  await expect(page.getByText('marla_b is available.')).toBeVisible();
+  await button(page, 'Continue').click();
+  await expect(nearbyTab(page)).toBeVisible();
+});
+
+test('a returning user goes straight to Nearby, and is still there after a reload', async ({ server, openApp }) => {
+  const { phone } = await server.signUp();
+  const page = await openApp(null, { at: newPlace() });
+  await signIn(page, phone);
+  await expect(nearbyTab(page)).toBeVisible();
+  await page.reload();
+  await expect(nearbyTab(page)).toBeVisible();
+});
+
+test('a child is turned away, and a newcomer is told why before location is asked for', async ({ server, openApp }) => {
+  const page = await openApp(await server.signUp({ username: null }));
+  await page.getByLabel('Username').fill('new_here');
+  await page.getByLabel('Birth year').fill(String(new Date().getUTCFullYear() - 13));
+  await button(page, 'Continue').click();
+  await expect(page.getByText('You must have turned 13')).toBeVisible();
+
+  await page.getByLabel('Birth year').fill('١٩٩٤');
+  await page.getByLabel('Birth year').press('Enter');
+  await expect(page.getByText('Your location is never shown to other people.')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Allow location').click();
+  await expect(nearbyTab(page)).toBeVisible();
+});
+
+test('a number is understood however it is written', async ({ openApp }) => {
+  const page = await openApp(null);
+  const sent = bodiesSentTo(page, '/auth/code');
+  const written = [
+    '07400 123456',
+    '0044 7400 123456',
+    '+44 (0)7400 123456',
+    '+٤٤٧٤٠٠١٢٣٤٥٦',
+    '\u202d+44 7400-123456\u202c',
+  ];
+  for (const phone of written) {
+    await askForCode(page, phone);
+    await expect(page.getByText('We sent it to +44 7400 123456.')).toBeVisible();
+    await button(page, 'Change number').click();
+    await expect(page.getByTestId('phone-input')).toHaveValue(phone);
+  }
+  expect(sent).toEqual(written.map(() => ({ phone: '+447400123456' })));
+});
+
+test('an impossible number is pointed out and kept, and the chosen country completes it', async ({ openApp }) => {
+  const page = await openApp(null);
+  await page.getByTestId('phone-input').fill('6123 4567');
+  await page.getByTestId('phone-input').press('Enter');
+  await expect(page.getByText('That is not a phone number.')).toBeVisible();
+  await expect(page.getByTestId('phone-input')).toBeFocused();
+
+  await button(page, 'Country: United Kingdom, +44').click();
+  await page.getByLabel('Search by name or code').fill('singa');
+  await expectAccessible(page);
+  await page.getByRole('button', { name: 'Singapore' }).click();
+  await button(page, 'Send code').click();
+  await expect(page.getByText('We sent it to +65 6123 4567.')).toBeVisible();
+});
+
+test('a pasted code makes one verify call', async ({ openApp }) => {
+  const page = await openApp(null);
+  const sent = bodiesSentTo(page, '/auth/verify');
+  const phone = newPhone();
+  await askForCode(page, phone);
+  await page.keyboard.insertText('123 456');
+  await page.keyboard.press('Enter');
+  await expect(page.getByLabel('Username')).toBeVisible();
+  expect(sent).toEqual([{ phone, code: TEST_CODE }]);
+});
+
+test('three wrong codes start a 60-second countdown, after which a resent code works', async ({ server, openApp }) => {
+  const page = await openApp(null, { prepare: (fresh) => fresh.clock.install() });
+  await askForCode(page, newPhone());
+  const code = page.getByTestId('code-input');
+  for (const answer of ['2 tries left', '1 try left', 'Too many wrong codes']) {
+    await code.fill('000000');
+    await expect(page.getByText(answer)).toBeVisible();
+  }
+  await expect(page.getByText(/Try again in (1:00|0:[3-5]\d)/)).toBeVisible();
+  await expect(button(page, 'Verify')).toBeDisabled();
+
+  server.clock.advance(MINUTE);
+  await page.clock.fastForward(MINUTE);
+  await expect(button(page, 'Verify')).toBeEnabled();
+  await button(page, 'Resend code').click();
+  await expect(page.getByText('We sent a new code.')).toBeVisible();
+  await code.fill(TEST_CODE);
+  await expect(page.getByLabel('Username')).toBeVisible();
+});
