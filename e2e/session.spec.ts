@@ -96,7 +96,7 @@ test('Back, Forward and reload keep your place, and a link has the tabs beneath 
 
 test('the tabs are at the bottom up to 899 wide, and a rail from 900', async ({ server, openApp }) => {
   const page = await openApp(await server.signUp(), { at: newPlace() });
-  const bar = () => page.getByRole('tablist').boundingBox();
+  const bar = () => page.getByRole('tablist').filter({ hasText: 'Leaderboard' }).boundingBox();
   await page.setViewportSize({ width: 899, height: 800 });
   await expect.poll(async () => (await bar()).y).toBeGreaterThan(730);
   await page.setViewportSize({ width: 900, height: 800 });

@@ -90,7 +90,7 @@ test('an impossible number is pointed out and kept, and the chosen country compl
   await expect(page.getByText('That is not a phone number.')).toBeVisible();
   await expect(page.getByTestId('phone-input')).toBeFocused();
 
-  await button(page, 'Country: United Kingdom, +44').click();
+  await button(page, 'Country: United Kingdom, GB +44').click();
   await page.getByLabel('Search by name or code').fill('singa');
   await expectAccessible(page);
   await page.getByRole('button', { name: 'Singapore' }).click();

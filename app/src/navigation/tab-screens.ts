@@ -5,4 +5,3 @@ export { NearbyScreen as Nearby } from '@/features/nearby/NearbyScreen';
 // export { AchievementsScreen as Achievements } from '@/features/rewards/AchievementsScreen';
 
 // export { LeaderboardScreen as Leaderboard } from '@/features/rewards/LeaderboardScreen';
-

@@ -35,7 +35,7 @@ export function PreferencesScreen() {
         <View className={column}>
           <Card>
             <AvatarEditor>
-              <Text variant="titleLarge">{me.username}</Text>
+              <Text variant="title">{me.username}</Text>
             </AvatarEditor>
           </Card>
           <NoticeSection />

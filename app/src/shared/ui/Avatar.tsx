@@ -36,7 +36,12 @@ export function Avatar({ person: { username, avatarUrl }, size = 40 }: Props) {
         <Icon name="person" size={size / 2} tone={tone} />
       )}
       {avatarUrl && (
-        <Image source={{ uri: serverUrl(avatarUrl) }} recyclingKey={avatarUrl} alt="" style={StyleSheet.absoluteFill} />
+        <Image
+          source={{ uri: serverUrl(avatarUrl) }}
+          recyclingKey={avatarUrl}
+          accessibilityLabel=""
+          style={StyleSheet.absoluteFill}
+        />
       )}
     </View>
   );

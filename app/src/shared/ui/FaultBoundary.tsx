@@ -1,5 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
+import { queryClient } from '../api/query-client';
 import { useTranslation } from '../i18n';
 import { Screen } from './Screen';
 import { EmptyState } from './States';
@@ -18,7 +19,14 @@ function Fault({ resetErrorBoundary }: FallbackProps) {
   );
 }
 
+/** What the screen had loaded may be what broke it, so a retry loads that afresh. */
+const forgetUnusedData = () => queryClient.removeQueries({ type: 'inactive' });
+
 /** Shows a retry in place of children that threw, and leaves the rest of the app running. */
 export function FaultBoundary({ children }: PropsWithChildren) {
-  return <ErrorBoundary FallbackComponent={Fault}>{children}</ErrorBoundary>;
+  return (
+    <ErrorBoundary FallbackComponent={Fault} onReset={forgetUnusedData}>
+      {children}
+    </ErrorBoundary>
+  );
 }

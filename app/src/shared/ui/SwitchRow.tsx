@@ -18,15 +18,7 @@ type SwitchRowProps = {
   testID?: string;
 };
 
-/** The whole row is the control, so the switch inside is only its picture. */
-const PICTURE_ONLY = Platform.select<object>({ web: { inert: true }, default: {} });
-
 export function SwitchRow({ label, hint, icon, value, onChange, disabled, className, testID }: SwitchRowProps) {
-  const { colors } = useTheme();
-  const paint = Platform.select<object>({
-    web: { activeTrackColor: colors.action, activeThumbColor: colors.onAction, style: { height: 24, width: 44 } },
-    default: {},
-  });
   return (
     <Touchable
       role="switch"
@@ -52,15 +44,27 @@ export function SwitchRow({ label, hint, icon, value, onChange, disabled, classN
           </Text>
         )}
       </View>
-      <View aria-hidden style={{ pointerEvents: 'none' }} {...PICTURE_ONLY}>
-        <Switch
-          value={value}
-          disabled={disabled}
-          thumbColor={colors.onAction}
-          trackColor={{ true: colors.action, false: colors.fieldBorder }}
-          {...paint}
-        />
-      </View>
+      <SwitchPicture value={value} disabled={disabled} />
     </Touchable>
+  );
+}
+
+/** The whole row is the control, so the switch takes no presses and no focus. */
+function SwitchPicture({ value, disabled }: Pick<SwitchRowProps, 'value' | 'disabled'>) {
+  const { colors } = useTheme();
+  // On the web the thumb overhangs its track, where white would be lost on the page, so the frame is the track.
+  const web = Platform.OS === 'web' && {
+    frame: { inert: true, className: clsx('rounded-full p-[3px]', value ? 'bg-action' : 'bg-field-border') },
+    paint: { activeTrackColor: colors.action, activeThumbColor: colors.onAction },
+  };
+  return (
+    <View aria-hidden style={{ pointerEvents: 'none', opacity: disabled ? 0.4 : 1 }} {...(web && web.frame)}>
+      <Switch
+        value={value}
+        thumbColor={colors.onAction}
+        trackColor={{ true: colors.action, false: colors.fieldBorder }}
+        {...(web && web.paint)}
+      />
+    </View>
   );
 }

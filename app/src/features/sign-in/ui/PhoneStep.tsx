@@ -53,7 +53,7 @@ export function PhoneStep({ country, typed, onType, onChooseCountry, onSent }: P
           // A number with its own country code needs no other.
           !typed.includes('+') && (
             <Touchable
-              aria-label={t('signIn.country', { name, dial })}
+              aria-label={t('signIn.country', { name, country, dial })}
               onPress={onChooseCountry}
               className="min-h-[44px] flex-row items-center gap-1 border-r border-border pl-4 pr-2"
             >

@@ -4,7 +4,7 @@ export const signIn = {
   phone: 'Phone number',
   phoneHint: 'We text you a code. Nobody else sees your number.',
   sendCode: 'Send code',
-  country: 'Country: {{name}}, +{{dial}}',
+  country: 'Country: {{name}}, {{country}} +{{dial}}',
   chooseCountry: 'Choose your country',
   searchCountries: 'Search by name or code',
   noCountry: 'No country matches',
