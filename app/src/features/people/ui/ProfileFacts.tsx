@@ -37,7 +37,7 @@ export function ProfileFacts({ profile }: { profile: PublicProfile }) {
         <View className="flex-row flex-wrap justify-center gap-y-3">
           {badges.map(({ id, name, badgeUrl }) => (
             <View key={id} accessible className="w-1/3 items-center gap-1 px-1">
-              <Image source={{ uri: serverUrl(badgeUrl) }} alt="" style={BADGE_SIZE} />
+              <Image source={{ uri: serverUrl(badgeUrl) }} accessibilityLabel="" style={BADGE_SIZE} />
               <Text variant="bodySmall" className="text-center">
                 {name}
               </Text>
