@@ -180,6 +180,7 @@ test('signing out revokes the session in every tab, and the next sign-in starts 
   await second.goto('inbox');
   await expect(second.getByText('Nothing new')).toBeVisible();
 
+  await page.bringToFront();
   await button(page, 'Sign out').click();
   await expect(page.getByRole('dialog', { name: 'Sign out?' })).toBeVisible();
   await expectAccessible(page);

@@ -71,4 +71,6 @@ test('inbox', async ({ server, openApp }) => {
       await host.call('mute', { params: { id: room.id, userId: reader.id }, body: { minutes: 15 } });
   }
   await shootOn(page, 'You are muted', 'inbox');
+  await button(page, 'Back').click();
+  await shootOn(page, 'Food trucks', 'tabs-unread');
 });

@@ -2,45 +2,36 @@
 import { createServer } from 'node:http';
 import { once } from 'node:events';
 import { HOUR } from '@hereabouts/contract';
-import { expect, test as base } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { createClient } from '../../app/src/shared/api/create-client';
 import { createConnection } from '../../app/src/shared/realtime/create-connection';
 import { newPlace } from './support';
 import { suiteServer } from './support/suite';
 
 const server = suiteServer();
-const eventually = (read) => expect.poll(read, { timeout: 30_000 });
 
-const test = base.extend({
-  async connect({}, provide) {
-    const connections = [];
-    await provide(async (person, { baseUrl = server.url, timeout = 60_000 } = {}) => {
-      const written = [];
-      const vault = {
-        read: async () => written.at(-1) ?? { ...person.tokens },
-        write: async (pair) => void written.push(pair),
-      };
-      const client = createClient({ baseUrl, vault, timeout });
-      await client.tokens.load();
-      const connection = createConnection({ url: baseUrl, tokens: client.tokens, timeout });
-      connections.push(connection);
-      return { ...client, connection, written };
-    });
-    for (const connection of connections) connection.close();
-  },
+async function connect(person, { baseUrl = server.url, timeout = 60_000 } = {}) {
+  const written = [];
+  const vault = {
+    read: async () => written.at(-1) ?? { ...person.tokens },
+    write: async (pair) => void written.push(pair),
+  };
+  const client = createClient({ baseUrl, vault, timeout });
+  await client.tokens.load();
+  const connection = createConnection({ url: baseUrl, tokens: client.tokens, timeout });
+  onTestFinished(connection.close);
+  return { ...client, connection, written };
+}
 
-  /** A loopback server that misbehaves as told. */
-  async standIn({}, provide) {
-    const http = createServer();
-    await provide(async (handler) => {
-      await once(http.on('request', handler).listen(0, '127.0.0.1'), 'listening');
-      return `http://127.0.0.1:${http.address().port}`;
-    });
-    http.close().closeAllConnections();
-  },
-});
+/** The address of a loopback server that misbehaves as told. */
+async function standIn(handler) {
+  const http = createServer(handler).listen(0, '127.0.0.1');
+  onTestFinished(() => http.close().closeAllConnections());
+  await once(http, 'listening');
+  return `http://127.0.0.1:${http.address().port}`;
+}
 
-test('five requests and the socket that meet an expired token at once make one refresh', async ({ connect }) => {
+test('five requests and the socket that meet an expired token at once make one refresh', async () => {
   const person = await server.signUp();
   const { call, connection, written } = await connect(person);
   const refreshes = [];
@@ -49,13 +40,13 @@ test('five requests and the socket that meet an expired token at once make one r
 
   connection.open();
   const answers = await Promise.all(Array.from({ length: 5 }, () => call('me')));
-  await eventually(connection.isConnected).toBe(true);
+  await expect.poll(connection.isConnected).toBe(true);
   expect(answers.map(({ id }) => id)).toEqual(Array(5).fill(person.id));
   expect(refreshes).toHaveLength(1);
   expect(written).toHaveLength(1);
 });
 
-test('a socket whose refresh is refused ends the session', async ({ connect }) => {
+test('a socket whose refresh is refused ends the session', async () => {
   const person = await server.signUp();
   const { connection, tokens, written } = await connect(person);
   await person.call('signOut');
@@ -65,9 +56,7 @@ test('a socket whose refresh is refused ends the session', async ({ connect }) =
   expect(written).toEqual([null]);
 });
 
-test('the socket comes back after the server cuts it, and replays nothing that was asked meanwhile', async ({
-  connect,
-}) => {
+test('the socket comes back after the server cuts it, and replays nothing that was asked meanwhile', async () => {
   const person = await server.signUp();
   const { connection } = await connect(person);
   const changes = [];
@@ -77,21 +66,21 @@ test('the socket comes back after the server cuts it, and replays nothing that w
     if (!connected) connection.ask('ping:position', newPlace()).catch(({ code }) => refusals.push(code));
   });
   connection.open();
-  await eventually(() => changes).toEqual([true]);
+  await expect.poll(() => changes).toEqual([true]);
 
   server.context.realtime.cut(person.id);
-  await eventually(() => changes).toEqual([true, false, true]);
+  await expect.poll(() => changes).toEqual([true, false, true]);
   await connection.ask('room:view', { roomId: null });
   expect(refusals).toEqual(['offline']);
   expect(await server.sql`select 1 from pings where user_id = ${person.id}`).toEqual([]);
 });
 
-test('a refusal keeps its code and its problems, over HTTP and over the socket', async ({ connect }) => {
+test('a refusal keeps its code and its problems, over HTTP and over the socket', async () => {
   const person = await server.signUp({ at: newPlace() });
   const room = await person.createRoom();
   const { call, connection } = await connect(person);
   connection.open();
-  await eventually(connection.isConnected).toBe(true);
+  await expect.poll(connection.isConnected).toBe(true);
   await expect(call('askSupport', { body: { message: ' ' } })).rejects.toMatchObject({
     code: 'invalid',
     problems: { message: 'empty' },
@@ -110,14 +99,14 @@ const NON_ANSWERS = {
 };
 
 for (const [name, handler] of Object.entries(NON_ANSWERS)) {
-  test(`${name} counts as offline and keeps the session`, async ({ connect, standIn }) => {
+  test(`${name} counts as offline and keeps the session`, async () => {
     const { call, written } = await connect(await server.signUp(), { baseUrl: await standIn(handler), timeout: 500 });
     await expect(call('me')).rejects.toMatchObject({ code: 'offline' });
     expect(written).toEqual([]);
   });
 }
 
-test('an unavailable server is tried again, three times at most', async ({ connect, standIn }) => {
+test('an unavailable server is tried again, three times at most', async () => {
   let requests = 0;
   const baseUrl = await standIn((_request, response) => {
     if (++requests === 6) response.end('{"blocks":[]}');

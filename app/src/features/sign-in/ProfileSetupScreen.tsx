@@ -72,7 +72,7 @@ export function ProfileSetupScreen() {
         placeholder={t('signIn.birthYearPlaceholder')}
         hint={t('signIn.birthYearHint')}
         inputMode="numeric"
-        autoComplete="birthdate-year"
+        autoComplete="off"
         onSubmitEditing={() => submit()}
       />
       {formState.errors.root?.message && <Banner tone="error" text={formState.errors.root.message} />}
