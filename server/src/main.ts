@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
 import { version } from '../../package.json';
+import { addBackupCommands } from './commands/backups';
 import { serve } from './commands/serve';
 import { SetupError } from './platform/errors';
 
@@ -19,6 +20,7 @@ const program = new Command('hereabouts')
   .addHelpText('after', SETTINGS_HELP)
   .showHelpAfterError()
   .action(serve);
+addBackupCommands(program);
 
 try {
   await program.parseAsync();

@@ -1,0 +1,15 @@
+import { openDatabase } from '../platform/database/open';
+import type { Db } from '../platform/database/pool';
+import { createLog } from '../platform/log';
+import { loadSettings } from '../platform/settings';
+
+/** Opens the database that the settings name, for one command. */
+export async function withDatabase(work: (db: Db) => Promise<void>): Promise<void> {
+  const settings = loadSettings();
+  const database = await openDatabase(settings, createLog(settings.logLevel));
+  try {
+    await work(database.db);
+  } finally {
+    await database.close();
+  }
+}
