@@ -14,7 +14,7 @@ const onEachDatabase = { ...patience, include: ['server/test/**/*.test.ts'], exc
 export default defineConfig({
   test: {
     projects: [
-      { test: { ...patience, name: 'once', include: RUN_ONCE } },
+      { test: { ...patience, name: 'once', include: RUN_ONCE, globalSetup: 'server/test/support/build-setup.ts' } },
       { test: { ...onEachDatabase, name: 'embedded' } },
       { test: { ...onEachDatabase, name: 'postgres', globalSetup: 'server/test/support/postgres-setup.ts' } },
     ],

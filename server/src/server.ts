@@ -27,6 +27,8 @@ export type RunningServer = {
   url: string;
   context: Context;
   http: FastifyInstance;
+  /** The path of every route. */
+  paths: Set<string>;
   /** Runs every background chore now. */
   sweep(): Promise<void>;
   /** Finishes the work under way, then stops. */
@@ -49,6 +51,8 @@ async function listen(http: FastifyInstance, { host, port }: Settings): Promise<
 export async function startServer(settings: Settings, overrides: Overrides = {}): Promise<RunningServer> {
   const { context, database } = await openContext(settings, overrides);
   const http = await createHttp(context);
+  const paths = new Set<string>();
+  http.addHook('onRoute', ({ url }) => void paths.add(url));
   const authenticate = createAuthenticator(context);
   const backstop = createBackstop(context);
   const sweeper = createSweeper(context);
@@ -76,7 +80,7 @@ export async function startServer(settings: Settings, overrides: Overrides = {})
   try {
     const url = await listen(http, settings);
     sweeper.start();
-    return { url, context, http, sweep: sweeper.runAll, close };
+    return { url, context, http, paths, sweep: sweeper.runAll, close };
   } catch (error) {
     await close();
     throw error;

@@ -40,6 +40,8 @@ export function serveEvents(context: Context, authenticate: Authenticate, backst
     if ((io.sockets.adapter.rooms.get(caller.id)?.size ?? 0) >= LIMITS.socketsPerUser) {
       throw new Refusal('limit_reached', { message: `You have ${LIMITS.socketsPerUser} connections open already.` });
     }
+    // Here and not on connection, so that handshakes which pass together count each other.
+    void socket.join([caller.id, caller.sessionId]);
     const speaker = { userId: caller.id, sessionId: caller.sessionId, socketId: socket.id };
     socket.data = { ...speaker, barrier: IDLE, tail: IDLE, inFlight: 0 } satisfies Line;
     socket.handshake.auth = {};
@@ -96,7 +98,6 @@ export function serveEvents(context: Context, authenticate: Authenticate, backst
 
   io.on('connection', (socket) => {
     const line = socket.data as Line;
-    void socket.join([line.userId, line.sessionId]);
     dropIfSlow(socket);
     socket.onAny((name: unknown, ...args: unknown[]) => receive(line, name, args));
     socket.on('disconnect', finish);
