@@ -23,6 +23,11 @@
       #root {
         display: flex;
       }
+      /* A screen under another keeps its size: FlashList measures at every render, and at 0 it loses its place. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       html :focus-visible {
         outline: 2px solid rgb(var(--color-actionText));
         outline-offset: 1px;
