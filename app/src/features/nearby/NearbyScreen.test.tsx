@@ -142,7 +142,7 @@ test('a row is one element to a screen reader, with every fact in its label', as
   const [row] = await rows();
   expect(row).toHaveProp('accessible', true);
   expect(row).toHaveAccessibleName(
-    'Main Stage, 120 m away, 12 members, Password needed, Guests allowed, 18+, at Gate B',
+    'Main Stage, 120 m away, 12 members, Password needed, Guests allowed, 18+, at Gate B, Started by ines',
   );
 });
 

@@ -11,13 +11,12 @@ import { PreviewOverMap } from './ui/PreviewOverMap';
 
 export function NearbyScreen() {
   const [space, setSpace] = useState<Size | null>(null);
-  // A screen under another has no size on the web.
   const measure = ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
-    layout.width > 0 && layout.height > 0 && setSpace({ width: layout.width, height: layout.height });
+    setSpace({ width: layout.width, height: layout.height });
 
   return (
     <Screen testID="nearby" header={<TabHeader />}>
-      <View testID="nearby-space" className="flex-1 overflow-hidden" onLayout={measure}>
+      <View testID="nearby-space" className="flex-1 overflow-hidden web:overflow-clip" onLayout={measure}>
         {space && <NearbyBody space={space} />}
       </View>
     </Screen>
@@ -32,9 +31,9 @@ function NearbyBody({ space }: { space: Size }) {
   const { view, selectedId, select } = nearby;
   const [stop, setStop] = useState<number>(STOP.middle);
 
-  // A preview that was open beside the list stays open when the window narrows.
+  // A preview that was open beside the list stays open when the window narrows, in the sheet's place.
   const [lastPreviewedId, setLastPreviewedId] = useState<string | null>(null);
-  const previewId = view === 'here' && (wide || selectedId === lastPreviewedId) ? selectedId : null;
+  const previewId = view === 'here' && ((wide && nearby.inView) || selectedId === lastPreviewedId) ? selectedId : null;
   if (previewId !== lastPreviewedId) setLastPreviewedId(previewId);
 
   function open({ id }: ListedRoom) {
@@ -51,15 +50,14 @@ function NearbyBody({ space }: { space: Size }) {
 
   const pane = listPane(width, space);
   const mapLeft = wide ? pane.width : 0;
-  const preview = previewPlace({ width: space.width - mapLeft, height: space.height });
+  const preview = previewPlace({ width: space.width - mapLeft, height: space.height }, wide);
   const stops = sheetStops(space.height);
   const underSheet = { top: FILTER_SPACE, bottom: stops[Math.min(stop, STOP.middle)] };
 
   return (
     <>
-      {wide ? (
-        <PaneLayout nearby={nearby} onOpen={open} {...pane} />
-      ) : (
+      {wide && <PaneLayout nearby={nearby} onOpen={open} {...pane} />}
+      {!wide && !previewId && (
         <SheetLayout nearby={nearby} onOpen={open} height={space.height} stops={stops} stop={stop} onStop={setStop} />
       )}
       {previewId && (

@@ -35,5 +35,5 @@ export const spokenBadges = (room: Badged): string[] =>
 
 export function roomIcon({ myRole, hasPassword }: Pick<Room, 'myRole' | 'hasPassword'>): Glyph {
   if (myRole) return myRole === 'creator' ? 'star' : 'checkmark';
-  return hasPassword ? 'lock-closed' : 'chatbubbles';
+  return hasPassword ? 'lock-closed' : 'chatbubble-ellipses';
 }

@@ -13,9 +13,9 @@ export function listPane(windowWidth: number, space: Size) {
 }
 
 /** Where the preview lies over a map of this size, and how much of the map it covers. */
-export function previewPlace(map: Size) {
+export function previewPlace(map: Size, besideList: boolean) {
   const tallest = map.height - 2 * MARGIN;
-  if (map.width >= 2 * PREVIEW_WIDTH) {
+  if (besideList && map.width >= 2 * PREVIEW_WIDTH) {
     const frame = { top: MARGIN, right: MARGIN, width: PREVIEW_WIDTH, maxHeight: tallest };
     return { frame, covers: { right: PREVIEW_WIDTH + MARGIN } };
   }

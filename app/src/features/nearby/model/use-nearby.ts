@@ -36,9 +36,10 @@ export function useNearby() {
     haptics.tap();
     setRefreshing(by);
     if (here && position !== 'ready') await findAgain();
-    const { isSuccess } = await (here ? refetch() : mine.refetch());
+    // Without a fix the request would only search for one a second time.
+    const answer = here ? usePosition.getState().fix && (await refetch()) : await mine.refetch();
     setRefreshing(null);
-    announce(t(isSuccess ? 'nearby.refreshed' : 'nearby.notRefreshed'));
+    announce(t(answer?.isSuccess ? 'nearby.refreshed' : 'nearby.notRefreshed'));
   }
 
   return {

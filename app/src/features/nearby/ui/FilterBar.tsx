@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import { useRef, useState } from 'react';
-import { ScrollView, TextInput, View } from 'react-native';
+import { ScrollView, TextInput, useWindowDimensions, View } from 'react-native';
 import { useTranslation } from '@/shared/i18n';
 import { fontFamily, useTheme } from '@/shared/theme';
 import { Chip, Icon, IconButton } from '@/shared/ui';
@@ -17,9 +17,10 @@ type Props = {
 export function FilterBar({ browsing: { filter, setText, toggleChip }, tight, onTyping }: Props) {
   const { t } = useTranslation();
   const { colors, dark } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const input = useRef<TextInput>(null);
   const [focused, setFocused] = useState(false);
-  const open = !tight || focused || filter.text !== '';
+  const open = !tight || fontScale > 1.15 || focused || filter.text !== '';
 
   const controls = (
     <>

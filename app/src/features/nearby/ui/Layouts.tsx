@@ -67,7 +67,13 @@ export function SheetLayout({ nearby, onOpen, ...sheet }: Props & SheetProps) {
   return (
     <View pointerEvents="box-none" className="absolute inset-0 z-10">
       {canFilter(nearby) && (
-        <FilterBar browsing={nearby} tight={compact} onTyping={() => sheet.onStop(compact ? STOP.high : STOP.middle)} />
+        <View className="border-b border-border bg-page">
+          <FilterBar
+            browsing={nearby}
+            tight={compact}
+            onTyping={() => sheet.onStop(compact ? STOP.high : STOP.middle)}
+          />
+        </View>
       )}
       <CreateButton nearby={nearby} />
       <ListSheet {...sheet} header={header}>

@@ -34,7 +34,7 @@ export function ListSheet({ height, stops, stop, onStop, header, children }: Pro
       testID="sheet-handle"
       className="bg-page"
       style={TOP}
-      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setHeaderHeight(layout.height)}
+      onLayout={({ nativeEvent: { layout } }) => setHeaderHeight(layout.height)}
     >
       <View className="mb-0.5 mt-2 h-1 w-10 self-center rounded-full bg-field-border/60" />
       {header}
@@ -44,6 +44,8 @@ export function ListSheet({ height, stops, stop, onStop, header, children }: Pro
   return (
     <HandleContent value={handle}>
       <BottomSheet
+        // Otherwise it clips with a box that a browser scrolls to reach whatever has the focus.
+        detached
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}

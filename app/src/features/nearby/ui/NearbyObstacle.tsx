@@ -1,9 +1,9 @@
 import type { Tone } from '@hereabouts/contract';
-import { useEffect } from 'react';
 import { useTranslation } from '@/shared/i18n';
 import { askForLocation, openLocationSettings } from '@/shared/position';
 import { useStack } from '@/shared/routes';
-import { announce, EmptyState, type ButtonProps, type Glyph } from '@/shared/ui';
+import { EmptyState, type ButtonProps, type Glyph } from '@/shared/ui';
+import { useSpoken } from '@/shared/ui/announce';
 import type { Obstacle } from '../model/nearby-state';
 import type { Nearby } from '../model/use-nearby';
 import { Halo } from './Halo';
@@ -39,10 +39,7 @@ export function NearbyObstacle({ obstacle, nearby }: { obstacle: Told; nearby: N
   const { icon, tone, action } = looks[obstacle];
   const words = obstacle === 'denied' && !settings ? 'deniedInBrowser' : obstacle;
   const title = t(`nearby.states.${words}.title`);
-
-  useEffect(() => {
-    if (nearby.inView) announce(title);
-  }, [title, nearby.inView]);
+  useSpoken(nearby.inView ? title : undefined);
 
   return (
     <EmptyState

@@ -1,3 +1,4 @@
+import { MOTION } from '@hereabouts/contract';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -46,42 +47,39 @@ export function RoomList(props: Props) {
 
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [subject]);
 
-  const pressedId = useRef<string | null>(null);
-  const [loaded, setLoaded] = useState(false);
-  const reveal = useEffectEvent((roomId: string | null) => {
-    const index = rooms.findIndex(({ id }) => id === roomId);
-    const wasPressed = roomId === pressedId.current;
-    pressedId.current = null;
-    if (index < 0 || wasPressed || !list.current) return;
-    const { startIndex, endIndex } = list.current.computeVisibleIndices();
-    // The rows at either edge may be only partly in view.
-    if ((index >= startIndex + columns || !scrolled) && index <= endIndex - columns) return;
-    void list.current.scrollToIndex({ index, viewPosition: 0.3, animated });
+  const reveal = useEffectEvent(() => {
+    const index = rooms.findIndex(({ id }) => id === selectedId);
+    const place = index >= 0 && list.current?.getLayout(index);
+    if (!place || !list.current || touching) return;
+    const above = place.y - list.current.getAbsoluteLastScrollOffset();
+    const spare = list.current.getWindowSize().height - place.height;
+    if (above >= 0 && above <= spare) return;
+    // A row that fits on the first screenful is shown from the top, where the list is live.
+    list.current.scrollToOffset({ offset: place.y <= spare ? 0 : place.y - Math.max(0, spare / 3), animated });
   });
+  const hasRows = rooms.length > 0;
   useEffect(() => {
-    if (loaded) reveal(selectedId);
-  }, [selectedId, loaded]);
+    // Waits for the sheet to rise or the columns to change.
+    const timer = setTimeout(reveal, MOTION.calm + 50);
+    return () => clearTimeout(timer);
+  }, [selectedId, columns, hasRows]);
 
-  function open(room: ListedRoom) {
-    pressedId.current = room.id;
-    onOpen(room);
-  }
-
-  if (rooms.length === 0 && (scrolled || loaded)) {
-    setScrolled(false);
-    setLoaded(false);
-  }
+  if (!hasRows && scrolled) setScrolled(false);
   const pull = <PullToRefresh refreshing={pulling} onRefresh={onPull} />;
 
   return (
     <View className="flex-1">
       {banner && <View className="px-4 pb-1 pt-2">{banner}</View>}
       <View role="group" aria-label={label} testID="room-list" className="flex-1" {...handlers}>
-        {rooms.length === 0 ? (
-          <ScrollView refreshControl={pull} keyboardShouldPersistTaps="handled" contentContainerClassName="grow">
-            {placeholder}
-          </ScrollView>
-        ) : (
+        {/* A browser announces what appears in a status that was already there. */}
+        <View role="status" className={hasRows ? '' : 'flex-1'}>
+          {!hasRows && (
+            <ScrollView refreshControl={pull} keyboardShouldPersistTaps="handled" contentContainerClassName="grow">
+              {placeholder}
+            </ScrollView>
+          )}
+        </View>
+        {hasRows && (
           <CardList
             ref={list}
             data={rooms}
@@ -89,7 +87,6 @@ export function RoomList(props: Props) {
             columns={columns}
             endSpace={FAB_CLEARANCE}
             refreshControl={pull}
-            onLoad={() => setLoaded(true)}
             onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > SCROLLED_FROM)}
             renderItem={(room) => (
               <RoomRow
@@ -97,7 +94,7 @@ export function RoomList(props: Props) {
                 selected={room.id === selectedId}
                 gone={goneIds.has(room.id)}
                 outdated={outdated}
-                onOpen={open}
+                onOpen={onOpen}
               />
             )}
           />

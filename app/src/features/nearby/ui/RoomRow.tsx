@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import { memo } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 import { t } from '@/shared/i18n';
 import { distanceText, RoomBadges, roomIcon, spokenBadges, spokenDistance } from '@/shared/rooms';
 import { Badge, Card, CountBubble, Icon, IconTile, Text } from '@/shared/ui';
@@ -17,17 +17,20 @@ type Props = {
 
 const isOutside = (room: ListedRoom) => room.state === 'open' && room.inside === false;
 
-/** The facts in the order in which a listener decides by them. The description is left to the preview. */
+const aboutText = ({ description, creator }: ListedRoom) =>
+  description.replace(/\s+/g, ' ') || t('nearby.row.startedBy', { username: creator.username });
+
+/** All that the row shows, in its order, with the icons and bare numbers put into words. */
 function spokenRow(room: ListedRoom, gone: boolean): string {
   return [
     room.name,
-    gone && t('nearby.row.gone'),
     room.unread && t('nearby.row.unread', { count: room.unread }),
     room.distanceM !== null && spokenDistance(room.distanceM),
     t('rooms.members', { count: room.memberCount }),
-    ...spokenBadges(room),
+    ...(gone ? [t('nearby.row.gone')] : spokenBadges(room)),
     isOutside(room) && t('nearby.row.outside'),
     room.venue && t('nearby.row.at', { venue: room.venue }),
+    aboutText(room),
   ]
     .filter(Boolean)
     .join(', ');
@@ -36,27 +39,30 @@ function spokenRow(room: ListedRoom, gone: boolean): string {
 /** Right-to-left text keeps its own order, but starts where every other row does, so that the list still scans. */
 const FROM_THE_START = { textAlign: 'left' } as const;
 
+/** On the web a button's own label is taken for its visible caption, word for word, which a row's cannot be. */
+const NAMED_BY_CONTENT = Platform.OS === 'web';
+
 export const RoomRow = memo(function RoomRow({ room, selected, gone, outdated, onOpen }: Props) {
   const largeText = useWindowDimensions().fontScale > 1.3;
   const greyed = outdated || gone || room.state === 'closed';
-  const about = room.description.replace(/\s+/g, ' ') || t('nearby.row.startedBy', { username: room.creator.username });
+  const label = spokenRow(room, gone);
 
   return (
     <Card
       testID="room-row"
       accessible
-      aria-label={spokenRow(room, gone)}
+      aria-label={NAMED_BY_CONTENT ? undefined : label}
       {...(selected && { 'aria-current': true, accessibilityState: { selected } })}
       selected={selected}
       padded={false}
       onPress={() => onOpen(room)}
-      className={clsx('min-h-[80px] grow flex-row gap-2.5 px-3 py-[7px] hover:border-field-border/50')}
+      className="min-h-[80px] grow flex-row gap-2.5 px-3 py-[7px] hover:border-field-border/50"
     >
       {selected && <View className="absolute -inset-px rounded-lg border-[1.5px] border-brand bg-brand/5" />}
       <View className="pt-px">
         <IconTile name={roomIcon(room)} size={24} tone={greyed ? 'neutral' : 'brand'} />
       </View>
-      <View className="flex-1 gap-0.5">
+      <View className="flex-1 gap-0.5" {...(NAMED_BY_CONTENT && { role: 'group', 'aria-label': label })}>
         <View className="min-h-[24px] flex-row items-center gap-2">
           <Text
             variant="title"
@@ -95,7 +101,7 @@ export const RoomRow = memo(function RoomRow({ room, selected, gone, outdated, o
           )}
         </View>
         <Text variant="bodySmall" color="quiet" numberOfLines={1} style={FROM_THE_START}>
-          {about}
+          {aboutText(room)}
         </Text>
       </View>
     </Card>

@@ -37,6 +37,7 @@ export const nearby = {
   newRooms_one: '{{count}} new room',
   newRooms_other: '{{count}} new rooms',
   loading: 'Looking for rooms',
+  unplaced: 'The map needs your location',
   refresh: 'Refresh',
   refreshed: 'The list is up to date.',
   notRefreshed: 'The list could not be refreshed.',
