@@ -1,7 +1,7 @@
 import type { Room } from '@hereabouts/contract';
 import { ScrollView, View } from 'react-native';
 import { useTranslation } from '@/shared/i18n';
-import { RoomMap } from '@/shared/map';
+import { BesideMap, MapFrame, RoomMap } from '@/shared/map';
 import { usePosition } from '@/shared/position';
 import { useStack, type ScreenProps } from '@/shared/routes';
 import { Header, Screen, useLayout } from '@/shared/ui';
@@ -14,21 +14,22 @@ import { RoomDescription } from './ui/RoomDescription';
 import { RoomFacts } from './ui/RoomFacts';
 import { CreatorRow, RoomHeading } from './ui/RoomHeading';
 
-function BoundaryMap({ room, className }: { room: Room; className: string }) {
+function BoundaryMap({ room }: { room: Room }) {
   const me = usePosition((position) => position.fix);
-  return (
-    <View className={`overflow-hidden border-border ${className}`}>
-      <RoomMap still me={me} rooms={[room]} selectedId={room.id} />
-    </View>
-  );
+  return <RoomMap still me={me} rooms={[room]} selectedId={room.id} />;
 }
 
 function Details({ room }: { room: Room }) {
   const { compact, medium } = useLayout();
+  const map = (
+    <MapFrame className="min-h-[160px] grow">
+      <BoundaryMap room={room} />
+    </MapFrame>
+  );
   if (medium) {
     return (
       <>
-        <BoundaryMap room={room} className="min-h-[160px] grow rounded-lg border" />
+        {map}
         <RoomHeading room={room} />
         <View className="flex-row gap-4">
           <View className="flex-1 gap-3">
@@ -50,7 +51,7 @@ function Details({ room }: { room: Room }) {
       <CreatorRow room={room} />
       <RoomFacts room={room} />
       <RoomDescription room={room} />
-      {compact && <BoundaryMap room={room} className="min-h-[160px] grow rounded-lg border" />}
+      {compact && map}
       <EntryConditions room={room} />
       <RoleMeanings room={room} />
     </>
@@ -60,7 +61,6 @@ function Details({ room }: { room: Room }) {
 function RoomPreview({ roomId }: { roomId: string }) {
   const { t } = useTranslation();
   const stack = useStack();
-  const { wide } = useLayout();
   // Chat takes the preview's place, or is returned to if a guest came here from it.
   const preview = usePreview(roomId, () => stack.popTo('Chat', { roomId }));
   const { room, joinCase } = preview;
@@ -68,23 +68,11 @@ function RoomPreview({ roomId }: { roomId: string }) {
   return (
     <Screen testID="room-preview" header={<Header title={t('roomPreview.title')} />}>
       {room && joinCase ? (
-        <View className="flex-1 flex-row">
-          <View className={wide ? 'w-[480px]' : 'flex-1'}>
-            <ScrollView
-              tabIndex={0}
-              keyboardShouldPersistTaps="handled"
-              contentContainerClassName="grow gap-3 px-4 py-3"
-            >
-              <Details room={room} />
-            </ScrollView>
-            <View className="border-t border-border">
-              <View className="w-full max-w-form self-center px-4 py-3">
-                <JoinBar preview={preview} joinCase={joinCase} />
-              </View>
-            </View>
-          </View>
-          {wide && <BoundaryMap room={room} className="flex-1 border-l" />}
-        </View>
+        <BesideMap footer={<JoinBar preview={preview} joinCase={joinCase} />} map={<BoundaryMap room={room} />}>
+          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerClassName="grow gap-3 px-4 py-3">
+            <Details room={room} />
+          </ScrollView>
+        </BesideMap>
       ) : (
         <NoRoom query={preview.query} onLeave={() => stack.popTo('Tabs', { screen: 'Nearby' })} />
       )}

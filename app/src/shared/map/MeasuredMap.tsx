@@ -15,6 +15,7 @@ import { MapControls } from './ui/MapControls';
 
 type Props = Omit<RoomMapProps, 'style' | 'inset'> & { origin: LatLng; viewport: Viewport };
 
+const SMALL_MAP = 320;
 const NO_ROOMS: MapRoom[] = [];
 const centersOf = (rooms: readonly MapRoom[]) => rooms.map((room) => room.center);
 
@@ -35,6 +36,9 @@ export function MeasuredMap(props: Props) {
 
   const grouping = steppedScale(camera.scale);
   const pins = useMemo(() => placePins(rooms, grouping, { selectedId, me }), [rooms, grouping, selectedId, me]);
+  const inView = (pin: Pin) => isInView(pointOf(pin.lead.center, camera, viewport), viewport, 3 * PIN.side);
+  // On a small picture a pin would hide your dot, which is half of what the picture is for.
+  const drawnPins = still && viewport.height < SMALL_MAP ? [] : pins.filter((pin) => pin.selected || inView(pin));
   const allowed = (place: LatLng) => (me ? withinReach(me, place) : place);
 
   function pressPin(pin: Pin) {
@@ -50,6 +54,8 @@ export function MeasuredMap(props: Props) {
     onSelect?.(room.id);
   }
 
+  const zoom = (factor: number) => move((held) => zoomed(held, factor, clearArea(viewport), viewport), true);
+
   function locate() {
     haptics.select();
     if (selected && me) move(({ scale }) => showing(me, clearArea(viewport), scale, viewport), true);
@@ -63,9 +69,7 @@ export function MeasuredMap(props: Props) {
     viewport,
     still,
     me,
-    pins: pins.filter(
-      (pin) => pin.selected || isInView(pointOf(pin.lead.center, camera, viewport), viewport, 3 * PIN.side),
-    ),
+    pins: drawnPins,
     circle: draft ? { center: dragged ?? draft.center, radiusM: draft.radiusM } : (selected ?? null),
     draft: draft ? { center: draft.center, reach: me && { center: me, radiusM: LIMITS.centerOffsetM } } : null,
     onCamera: (change) => move(change, false),
@@ -94,7 +98,8 @@ export function MeasuredMap(props: Props) {
         still={still}
         credited={tiles.url !== null}
         onLocate={me ? locate : undefined}
-        onZoom={(factor) => move((held) => zoomed(held, factor, clearArea(viewport), viewport), true)}
+        // A small map is pinched instead, but a draft's must zoom out to its limit by any means.
+        onZoom={draft || clearArea(viewport).height >= SMALL_MAP ? zoom : undefined}
       />
     </>
   );

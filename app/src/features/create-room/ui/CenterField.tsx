@@ -5,7 +5,7 @@ import { problemText, useTranslation } from '@/shared/i18n';
 import { lengthText, PositionNeeded } from '@/shared/rooms';
 import { Banner, Card, Chip, haptics, IconButton, IconTile, Text, type Glyph } from '@/shared/ui';
 import { DIRECTIONS, nudged, stepFor, type Direction } from '../model/placement';
-import { outsideWarning, type RoomFormState } from '../model/use-room-form';
+import type { RoomFormState } from '../model/use-room-form';
 
 const ARROWS: Record<Direction, Glyph> = {
   west: 'arrow-back',
@@ -42,7 +42,7 @@ function Nudges({
 }
 
 /** Says where the centre is and what that gives away, and moves it without a drag. */
-export function CenterField({ form, me, center, placement, radiusM, outside, place }: RoomFormState) {
+export function CenterField({ form, me, center, placement, radiusM, place }: RoomFormState) {
   const { t } = useTranslation();
   const problem = useFormState({ control: form.control, name: 'center' }).errors.center?.message;
   if (!me || !center) return <PositionNeeded />;
@@ -73,7 +73,6 @@ export function CenterField({ form, me, center, placement, radiusM, outside, pla
         </View>
       </Card>
       {problem && <Banner tone="error" text={problemText(problem)} />}
-      {outside && <Banner tone="warning" text={t('createRoom.outside')} detail={outsideWarning()} />}
     </View>
   );
 }

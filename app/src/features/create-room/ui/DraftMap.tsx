@@ -4,10 +4,10 @@ import { RoomMap } from '@/shared/map';
 import { Text } from '@/shared/ui';
 import type { RoomFormState } from '../model/use-room-form';
 
-export function DraftMap({ me, center, radiusM, place, className }: RoomFormState & { className: string }) {
+export function DraftMap({ me, center, radiusM, place }: RoomFormState) {
   const { t } = useTranslation();
   return (
-    <View className={`overflow-hidden border-border ${className}`}>
+    <View className="flex-1">
       <RoomMap me={me} draft={center ? { center, radiusM, onMove: place } : undefined} inset={{ top: 24 }} />
       {center && (
         <View pointerEvents="none" className="absolute inset-x-2 top-2 items-center">

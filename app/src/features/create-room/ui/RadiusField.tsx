@@ -14,6 +14,12 @@ export function RadiusField({ form: { control, setValue }, radiusM }: Pick<RoomF
 
   return (
     <View>
+      <View className="flex-row items-end justify-between">
+        <Text variant="labelLarge">{t('createRoom.radiusSlider')}</Text>
+        <Text variant="labelLarge" color="actionText">
+          {lengthText(radiusM)}
+        </Text>
+      </View>
       {/* The web's slider has no value to read and no keys to press. The box below does its work. */}
       <View testID="radius-slider" aria-hidden={Platform.OS === 'web'}>
         <Slider
@@ -48,6 +54,7 @@ export function RadiusField({ form: { control, setValue }, radiusM }: Pick<RoomF
         name="radiusM"
         label={t('createRoom.radius')}
         hint={t(`createRoom.fits.${fitOf(radiusM)}`)}
+        hideLabel
         inputMode="numeric"
         selectTextOnFocus
         trailing={

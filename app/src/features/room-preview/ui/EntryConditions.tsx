@@ -1,6 +1,7 @@
-import type { Room } from '@hereabouts/contract';
+import { isInside, type Room } from '@hereabouts/contract';
 import { View } from 'react-native';
 import { useTranslation } from '@/shared/i18n';
+import { usePosition } from '@/shared/position';
 import { lengthText } from '@/shared/rooms';
 import { useTheme } from '@/shared/theme';
 import { Icon, Text, type Glyph } from '@/shared/ui';
@@ -9,10 +10,14 @@ import { Icon, Text, type Glyph } from '@/shared/ui';
 export function EntryConditions({ room }: { room: Room }) {
   const { t } = useTranslation();
   const { fill } = useTheme().tone('warning');
+  const inside = usePosition(({ fix }) => fix !== null && isInside(fix, room));
   if (room.state === 'closed' || (room.myRole && room.myRole !== 'guest')) return null;
 
+  const range = lengthText(room.radiusM);
   const conditions: [Glyph, string][] = [
-    ['locate-outline', t('roomPreview.conditions.inside', { range: lengthText(room.radiusM) })],
+    inside
+      ? ['checkmark-circle', t('roomPreview.conditions.areInside', { range })]
+      : ['locate-outline', t('roomPreview.conditions.inside', { range })],
   ];
   if (room.hasPassword) {
     conditions.push(['key-outline', t('roomPreview.conditions.password', { creator: room.creator.username })]);

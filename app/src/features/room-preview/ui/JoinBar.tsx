@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { countdownText, useTranslation } from '@/shared/i18n';
 import { failureText, PositionNeeded } from '@/shared/rooms';
@@ -16,11 +17,12 @@ const OBSTACLE_ICONS: Record<Obstacle, Glyph> = {
   locked: 'timer-outline',
 };
 
-/** Keyed by its place, so that a button whose case changes keeps the focus. */
-const Buttons = ({ main, other }: { main: ButtonProps; other?: ButtonProps | null }) => (
+type Pair = { main: ButtonProps; other?: ButtonProps };
+
+const Buttons = ({ main, other, mainRef }: Pair & { mainRef: ButtonProps['ref'] }) => (
   <View className="flex-row flex-wrap gap-3">
-    {other && <Button key="other" size="large" variant="secondary" className="grow" {...other} />}
-    <Button key="main" size="large" className="shrink grow-[2]" {...main} />
+    {other && <Button size="large" variant="secondary" className="grow " {...other} />}
+    <Button ref={mainRef} size="large" className="shrink grow-[8]" {...main} />
   </View>
 );
 
@@ -29,6 +31,15 @@ export function JoinBar({ preview, joinCase }: { preview: Preview; joinCase: Joi
   const { t } = useTranslation();
   const { passwordEntry, joining, failure, lockSeconds, enter, openChat } = preview;
   const obstacle = 'obstacle' in joinCase ? joinCase.obstacle : null;
+
+  // When the field goes, the focus must not fall to the top of the page.
+  const mainButton = useRef<View>(null);
+  const typing = passwordEntry !== null;
+  const wasTyping = useRef(false);
+  useEffect(() => {
+    if (wasTyping.current && !typing) mainButton.current?.focus();
+    wasTyping.current = typing;
+  }, [typing]);
 
   const way = (entry: Entry, label: string): ButtonProps => ({
     label,
@@ -41,7 +52,7 @@ export function JoinBar({ preview, joinCase }: { preview: Preview; joinCase: Joi
   });
   const open: ButtonProps = { label: t('roomPreview.open'), onPress: openChat };
 
-  function buttons(): Parameters<typeof Buttons>[0] {
+  function buttons(): Pair {
     switch (joinCase.kind) {
       case 'open':
         return { main: { ...open, icon: 'chatbubbles-outline', busy: joining !== null } };
@@ -78,7 +89,7 @@ export function JoinBar({ preview, joinCase }: { preview: Preview; joinCase: Joi
       ) : (
         <>
           {notice()}
-          <Buttons {...buttons()} />
+          <Buttons {...buttons()} mainRef={mainButton} />
         </>
       )}
     </View>

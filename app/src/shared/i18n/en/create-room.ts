@@ -19,7 +19,7 @@ export const createRoom = {
     moved: 'Pin moved: {{distance}} from you',
     movedLine: 'It can go up to 1 km from where you are.',
     useExact: 'Use my exact spot',
-    useRounded: 'Round it off near me',
+    useRounded: 'Round it off',
     howToMove: 'Drag the pin, tap the map or use the arrows.',
     nudge: 'Move the pin {{step}} {{direction}}',
     directions: { north: 'north', south: 'south', east: 'east', west: 'west' },

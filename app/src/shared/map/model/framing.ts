@@ -5,14 +5,18 @@ import { movedBy, offsetFrom, type Offset } from './ground';
 
 /** Points kept free at each edge: a pin stands above its place, a circle needs only air. */
 const MARGIN = { pin: 46, circle: 14 };
+/** On a large map the margin grows to this share of it. */
+const AIR = 0.07;
 const LEAST_HALF_SPAN = 40;
 const LEAST_SURROUNDINGS_M = 100;
 /** A few far rooms must not squeeze all the near ones into one pin. */
 const SHARE_SHOWN = 0.85;
+/** But those that are only a little farther than the rest are shown too. */
+const LITTLE_FARTHER = 1.4;
 
 function scaleToFit(reach: Offset, viewport: Viewport, margin: number): number {
   const { width, height } = clearArea(viewport);
-  const half = (span: number) => Math.max(LEAST_HALF_SPAN, span / 2 - margin);
+  const half = (span: number) => Math.max(LEAST_HALF_SPAN, span / 2 - Math.max(margin, AIR * span));
   return boundedScale(Math.max(reach.east / half(width), reach.north / half(height)));
 }
 
@@ -28,7 +32,8 @@ export function frameSurroundings(me: LatLng, places: readonly LatLng[], viewpor
     .sort((a, b) => a - b);
   const least = scaleToFit(square(LEAST_SURROUNDINGS_M), viewport, MARGIN.circle);
   const most = needs[Math.ceil(needs.length * SHARE_SHOWN) - 1] ?? 2 * least;
-  return around(me, steppedScale(Math.max(least, most)), viewport);
+  const shown = needs.filter((need) => need <= LITTLE_FARTHER * most);
+  return around(me, steppedScale(Math.max(least, most, ...shown)), viewport);
 }
 
 export function frameBoundary({ center, radiusM }: Boundary, viewport: Viewport): Camera {

@@ -7,6 +7,10 @@ import { offsetFrom } from './ground';
 export const PIN = { side: 44, nameWidth: 112, nameHeight: 20, nameGap: 2 };
 const DOT_RADIUS = 12;
 
+/** The most that a name may take up, judged generously since text can't be measured before it is drawn. */
+export const nameWidth = (name: string): number =>
+  Math.min(PIN.nameWidth, 18 + 6.5 * name.replace(/[^a-z0-9 ]/gu, '..').length);
+
 export type Pin = {
   /** The room on whose centre the pin stands. */
   lead: MapRoom;
@@ -53,7 +57,7 @@ export function placePins(
   const taken = groups.map(({ target }) => target);
   if (me) taken.push(box(locate(me), 2 * DOT_RADIUS, DOT_RADIUS, DOT_RADIUS));
   return groups.map(({ lead, rooms: members, at }) => {
-    const name = box(at, PIN.nameWidth, -PIN.nameGap, PIN.nameHeight);
+    const name = box(at, nameWidth(lead.name), -PIN.nameGap, PIN.nameHeight);
     const named = (members.length === 1 || isSelected(lead)) && !taken.some((other) => overlap(other, name));
     if (named) taken.push(name);
     return { lead, rooms: members, selected: isSelected(lead), named };

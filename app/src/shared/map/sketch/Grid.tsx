@@ -14,5 +14,5 @@ export function Grid({ width, height, through, gap }: Size & { through: Point; g
     ...linesAlong(width, through.x, gap).map((x) => `M${x.toFixed(1)} 0V${height}`),
     ...linesAlong(height, through.y, gap).map((y) => `M0 ${y.toFixed(1)}H${width}`),
   ];
-  return <Path d={lines.join('')} stroke={colors.text} strokeOpacity={0.05} strokeWidth={1} />;
+  return <Path d={lines.join('')} stroke={colors.secondary} strokeOpacity={0.08} strokeWidth={1} />;
 }

@@ -15,7 +15,8 @@ export function useTiles(place: LatLng): { url: string | null; giveUp: () => voi
     // The tile of the whole world, which tells nobody where the user is.
     queryFn: () => url !== null && tileLoads(url.replace(/\{[xyz]\}/g, '0')),
     enabled: url !== null,
-    staleTime: 5 * MINUTE,
+    // After a failure, a return of the network or of the app is worth another try.
+    staleTime: ({ state }) => (state.data ? 5 * MINUTE : MINUTE / 2),
     refetchInterval: ({ state }) => state.data === false && 5 * MINUTE,
   });
   return { url: working ? url : null, giveUp: () => queryClient.setQueryData(queryKey, false) };

@@ -7,7 +7,7 @@ import { useTranslation } from '@/shared/i18n';
 import { roomIcon } from '@/shared/rooms/badges';
 import { fontFamily, translucent, useTheme } from '@/shared/theme';
 import { Icon } from '@/shared/ui';
-import { PIN, type Pin } from '../model/pins';
+import { nameWidth, PIN, type Pin } from '../model/pins';
 
 /** The point of a pin's touch target that stands on its place. */
 export const PIN_TIP = { x: PIN.side / 2, y: PIN.side };
@@ -21,7 +21,7 @@ function PinShape(props: { fill: string; stroke: string; halo: boolean; children
   const { colors } = useTheme();
   return (
     <View style={styles.target}>
-      <Svg width={PIN.side} height={PIN.side} style={StyleSheet.absoluteFill}>
+      <Svg width={PIN.side} height={PIN.side} style={styles.shape}>
         {props.halo && <Circle cx={HEAD.x} cy={HEAD.y} r={HEAD.halo + 2} fill={colors.brand} fillOpacity={0.28} />}
         <Path d={OUTLINE} stroke="#000" strokeOpacity={0.1} strokeWidth={4} strokeLinejoin="round" />
         <Path d={OUTLINE} fill={props.fill} stroke={props.stroke} strokeWidth={2} strokeLinejoin="round" />
@@ -61,7 +61,10 @@ export function RoomPin({ pin: { lead, rooms, selected, named } }: { pin: Pin })
         <Text
           numberOfLines={1}
           allowFontScaling={false}
-          style={[styles.name, { color: colors.text, backgroundColor: translucent(colors.surface, 0.9) }]}
+          style={[
+            styles.name,
+            { maxWidth: nameWidth(lead.name), color: colors.text, backgroundColor: translucent(colors.surface, 0.9) },
+          ]}
         >
           {lead.name}
         </Text>
@@ -115,10 +118,12 @@ export function DraftPin() {
 
 const styles = StyleSheet.create({
   target: { width: PIN.side, height: PIN.side, alignItems: 'center', justifyContent: 'center' },
+  // Leaflet's styles would lift it over the icon.
+  shape: { position: 'absolute', zIndex: 0 },
   overhang: { width: PIN.side, height: PIN.side, alignItems: 'center' },
   column: { alignItems: 'center', pointerEvents: 'none' },
   draggable: { cursor: 'pointer' },
-  count: { fontFamily: fontFamily('bold'), fontSize: 12, zIndex: 1 },
+  count: { fontFamily: fontFamily('bold'), fontSize: 12 },
   others: {
     position: 'absolute',
     top: 0,
@@ -131,7 +136,6 @@ const styles = StyleSheet.create({
     lineHeight: 16,
   },
   name: {
-    maxWidth: PIN.nameWidth,
     marginTop: PIN.nameGap,
     paddingHorizontal: 6,
     borderRadius: 6,
