@@ -48,7 +48,10 @@ export function SilenceBanner({ roomId, silence }: { roomId: string; silence: Si
           tone="neutral"
           icon="exit-outline"
           text={t(`chat.silence.${silence.kind}`)}
-          action={{ label: t('chat.viewRoom'), onPress: () => stack.replace('RoomPreview', { roomId }) }}
+          action={{
+            label: t(silence.kind === 'removed' ? 'chat.joinAgain' : 'chat.viewRoom'),
+            onPress: () => stack.replace('RoomPreview', { roomId }),
+          }}
         />
       );
     case 'banned':

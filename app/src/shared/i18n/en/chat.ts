@@ -49,6 +49,7 @@ export const chat = {
     manual: `Its creator closed it. ${READ_ONLY}`,
     operator: `An operator closed it. ${READ_ONLY}`,
   },
-  viewRoom: 'Join',
+  joinAgain: 'Join again',
+  viewRoom: 'See room',
   toNearby: 'Nearby',
 } as const;

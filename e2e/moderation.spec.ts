@@ -1,0 +1,198 @@
+import { MINUTE } from '@hereabouts/contract';
+import { expect, expectAccessible, type Page, type TestPerson } from './support';
+import {
+  bubbles,
+  button,
+  composer,
+  fillMembers,
+  openRoomInfo,
+  pressAndConfirm,
+  say,
+  socketLink,
+  storedTexts,
+  test,
+} from './support/chat';
+
+const moderate = (page: Page, { username }: TestPerson) => button(page, `Moderate ${username}`).click();
+const memberRows = (page: Page) => page.getByTestId('member-row');
+
+test('check 6: a muted member’s send is rejected with the mute time, and its text is kept', async ({ scene }) => {
+  const { creator, member, room } = scene;
+  const link = socketLink();
+  const page = await scene.openChat(member, { prepare: link.prepare });
+  await composer(page).fill('One more thing');
+  // The send races the news of the mute, which would otherwise disable the composer first.
+  link.loses = (frame) => /member:muted|room:changed/.test(frame);
+  let release;
+  const held = new Promise((resolve) => (release = resolve));
+  await page.route(`**/rooms/${room.id}`, (route) => held.then(() => route.continue()));
+
+  const info = await scene.openChat(creator);
+  await openRoomInfo(info);
+  await moderate(info, member);
+  await expectAccessible(info);
+  await button(info, 'Mute for 15 min').click();
+  await expect(memberRows(info).nth(1)).toContainText('Muted until');
+  const { mutedUntil } = await member.room(room);
+  expect((Date.parse(mutedUntil) - Date.now()) / MINUTE).toBeCloseTo(14.5, 0);
+
+  await composer(page).press('Enter');
+  await expect(page.getByText(`You are muted until ${mutedUntil.slice(11, 16)}`)).toHaveCount(2);
+  await expect(composer(page)).toBeDisabled();
+  await expect(bubbles(page)).toHaveText(['One more thing']);
+  expect(await storedTexts(creator, room)).toEqual([]);
+
+  release();
+  link.loses = () => false;
+  await moderate(info, member);
+  await button(info, 'Unmute').click();
+  await expect(composer(page)).toBeEditable();
+  await button(page, 'Not sent — retry').click();
+  await expect.poll(() => storedTexts(creator, room)).toEqual(['One more thing']);
+});
+
+test('a muted member is told at once, and still reads', async ({ scene: { creator, member, room, openChat } }) => {
+  const page = await openChat(member);
+  await creator.call('mute', { params: { id: room.id, userId: member.id }, body: { minutes: 1440 } });
+  await expect(page.getByText(/^You are muted until \d\d:\d\d tomorrow$/)).toBeVisible();
+  await expect(composer(page)).toBeDisabled();
+  await creator.send(room, 'Cool off');
+  await expect(bubbles(page)).toHaveText(['Cool off']);
+});
+
+test('check 7: a banned member no longer finds the room in Nearby, until the ban is lifted', async ({ scene }) => {
+  const { creator, member } = scene;
+  const page = await scene.openChat(member);
+  const info = await scene.openChat(creator, { size: 'wide' });
+  await moderate(info, member);
+  await pressAndConfirm(info, 'Ban');
+  await expect(memberRows(info)).toHaveCount(1);
+
+  await expect(page.getByText('You are banned from this room')).toBeVisible();
+  await expect(composer(page)).toBeDisabled();
+  await expectAccessible(page);
+  await button(page, 'Nearby').click();
+  await expect(page.getByText('No rooms here yet')).toBeVisible();
+  await page.reload();
+  await expect(page.getByText('No rooms here yet')).toBeVisible();
+
+  await info.getByRole('radio', { name: 'Banned' }).click();
+  await moderate(info, member);
+  await button(info, 'Lift ban').click();
+  await expect(info.getByText('Nobody is banned')).toBeVisible();
+  await page.reload();
+  await expect(page.getByTestId('room-row')).toContainText('Main stage');
+});
+
+test('a removed member hears no more, and can join again', async ({ scene: { creator, member, room, openChat } }) => {
+  const page = await openChat(member);
+  const info = await openChat(creator, { size: 'wide' });
+  await moderate(info, member);
+  await pressAndConfirm(info, 'Remove');
+  await expect(page.getByText('The creator removed you from this room')).toBeVisible();
+  await say(info, 'While you were out');
+  await expect.poll(() => storedTexts(creator, room)).toHaveLength(1);
+  await expect(bubbles(page)).toHaveCount(0);
+
+  await button(page, 'Join again').click();
+  await button(page, /^Join( room)?$/).click();
+  await expect(composer(page)).toBeEditable();
+  await expect(bubbles(page)).toHaveText(['While you were out']);
+});
+
+test('check 8: when the creator leaves, members see the room closed and the composer disabled', async ({ scene }) => {
+  const page = await scene.openChat(scene.member);
+  const info = await scene.openChat(scene.creator);
+  await say(info, 'Good night');
+  await openRoomInfo(info);
+  await expectAccessible(info);
+  await pressAndConfirm(info, 'Leave and close');
+  await expect(info.getByText('No rooms here yet')).toBeVisible();
+
+  for (const look of [() => {}, () => page.reload()]) {
+    await look();
+    await expect(page.getByText('This room has closed')).toBeVisible();
+    await expect(page.getByText('Its creator left.')).toBeVisible();
+    await expect(composer(page)).toBeDisabled();
+    await expect(bubbles(page)).toHaveText(['Good night']);
+  }
+  await expectAccessible(page);
+});
+
+test('check 9: a room with no messages for 120 minutes closes as inactive', async ({ server, scene }) => {
+  const page = await scene.openChat(scene.member);
+  server.clock.freeze(
+    new Date((await server.sql`select created_at from rooms where id = ${scene.room.id}`)[0].createdAt),
+  );
+  server.clock.advance(119 * MINUTE);
+  await server.sweep();
+  expect((await scene.member.room(scene.room)).state).toBe('open');
+  server.clock.advance(MINUTE);
+  await server.sweep();
+  expect(await scene.member.room(scene.room)).toMatchObject({ state: 'closed', closeReason: 'inactive' });
+  await expect(page.getByText('Nobody wrote for 2 hours.')).toBeVisible();
+  await expect(composer(page)).toBeDisabled();
+});
+
+test('Close room asks first, and a No changes nothing', async ({ scene: { creator, room, openChat } }) => {
+  const page = await openChat(creator, { size: 'wide' });
+  await button(page, 'Close room').click();
+  await button(page, 'Cancel').click();
+  expect((await creator.room(room)).state).toBe('open');
+  await pressAndConfirm(page, 'Close room');
+  await expect(page.getByText('Its creator closed it.')).toBeVisible();
+  await expect(button(page, /^Moderate/)).toHaveCount(0);
+});
+
+test('a new password binds later joins only', async ({ server, scene: { creator, member, room, at, openChat } }) => {
+  const page = await openChat(creator, { size: 'wide' });
+  await button(page, 'Password and guests').click();
+  await expect(page.getByText('Changes affect later joins only.')).toBeVisible();
+  await page.getByRole('radio', { name: 'With a password' }).click();
+  await page.getByLabel('Password', { exact: true }).fill('sesame');
+  await page.getByRole('switch', { name: 'Allow guests' }).click();
+  await expectAccessible(page);
+  await button(page, 'Save').click();
+  await expect(page.getByText('Saved for later joins')).toBeVisible();
+
+  const newcomer = await server.signUp({ at });
+  await expect(newcomer.join(room)).rejects.toMatchObject({ code: 'password_required' });
+  expect(await newcomer.join(room, { password: 'sesame' })).toMatchObject({ myRole: 'member', guestsAllowed: false });
+  expect((await member.send(room, 'Still here')).body).toBe('Still here');
+});
+
+test('a guest can become a member from Room info, and a member can leave', async ({ scene }) => {
+  const guest = await scene.newMember({ asGuest: true });
+  const page = await scene.openChat(guest);
+  await openRoomInfo(page);
+  await button(page, 'Become a member').click();
+  await expect(page).toHaveURL(new RegExp(`${scene.room.id}$`));
+  await button(page, 'Become a member').click();
+  await expect(composer(page)).toBeEditable();
+  expect((await guest.room(scene.room)).myRole).toBe('member');
+
+  await openRoomInfo(page);
+  await pressAndConfirm(page, 'Leave');
+  await expect(page.getByTestId('room-row')).toContainText('2 members');
+  expect((await guest.room(scene.room)).myRole).toBeNull();
+});
+
+test('a room of 1,000 pages to its last member, and finds one by a pasted name', async ({ server, scene, openApp }) => {
+  await fillMembers(server, scene.room, 'Crowd', 998);
+  const page = await openApp(scene.member, { at: scene.at, path: `rooms/${scene.room.id}/info`, size: 'tablet' });
+  await expect(page.getByText('1000 members')).toBeVisible();
+  const [first, second] = [await memberRows(page).nth(0).boundingBox(), await memberRows(page).nth(1).boundingBox()];
+  expect(second.y).toBe(first.y);
+
+  await page.getByLabel('Search members').fill(' @crowd_777 ');
+  await expect(memberRows(page)).toHaveText([/Crowd_777$/]);
+  await page.getByLabel('Search members').fill('%');
+  await expect(page.getByText('Nobody here has that name')).toBeVisible();
+  await page.getByLabel('Search members').clear();
+
+  await expect(async () => {
+    await page.getByTestId('member-list').evaluate((list) => void (list.scrollTop = list.scrollHeight));
+    await expect(page.getByText('Crowd_998')).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [0], timeout: 120_000 });
+  expect(await memberRows(page).count()).toBeLessThan(100);
+});
