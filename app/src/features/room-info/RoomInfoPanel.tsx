@@ -1,8 +1,20 @@
 import type { RoomDetail } from '@hereabouts/contract';
+import { clsx } from 'clsx';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '@/shared/i18n';
-import { CardList, EmptyState, ErrorState, Icon, LoadingState, Segmented, Text, TextField } from '@/shared/ui';
+import {
+  CardList,
+  EmptyState,
+  ErrorState,
+  Icon,
+  IconButton,
+  LoadingState,
+  Segmented,
+  Text,
+  TextField,
+  useLayout,
+} from '@/shared/ui';
 import { useRoster, type Roster, type RosterEntry } from './api/use-roster';
 import { MemberCard } from './ui/MemberCard';
 import { MemberSheet } from './ui/MemberSheet';
@@ -20,6 +32,9 @@ export function RoomInfoPanel({ room }: { room: RoomDetail }) {
   const { query, searching } = useRoster(room.id, roster, typed);
   const { data: entries, error, isFetchingNextPage } = query;
 
+  // On a phone, the keyboard would otherwise cover every match.
+  const makesRoomForMatches = useLayout().compact && roster === 'members' && typed !== '';
+
   async function loadMore() {
     if (!query.hasNextPage || isFetchingNextPage || error) return;
     // A refresh under way is left to finish, or it would be lost.
@@ -29,8 +44,10 @@ export function RoomInfoPanel({ room }: { room: RoomDetail }) {
 
   const header = (
     <View className="gap-3 pb-1 pt-2">
-      <RoomSummary room={room} />
-      <RoomActions room={room} />
+      <View className={clsx('gap-3', makesRoomForMatches && 'hidden')}>
+        <RoomSummary room={room} />
+        <RoomActions room={room} />
+      </View>
       {moderates ? (
         <Segmented
           label={t('roomInfo.people')}
@@ -57,6 +74,17 @@ export function RoomInfoPanel({ room }: { room: RoomDetail }) {
           value={typed}
           onChangeText={setTyped}
           style={{ minHeight: 44, paddingLeft: 8 }}
+          trailing={
+            typed !== '' && (
+              <IconButton
+                icon="close-circle"
+                size={18}
+                color="quiet"
+                label={t('roomInfo.clearSearch')}
+                onPress={() => setTyped('')}
+              />
+            )
+          }
           leading={
             <View className="pl-3">
               <Icon name="search" size={18} color="quiet" />

@@ -1,4 +1,4 @@
-import { message, person, ROOM_ID } from '../test/samples';
+import { message, person, ROOM_ID, seqs } from '../test/samples';
 import { chatRows } from './chat-rows';
 
 const rowsOf = (messages, more = {}) => chatRows({ messages, hasOlder: true, outgoing: [], myId: 'id-me', ...more });
@@ -39,6 +39,12 @@ test('an older page changes the key of no row that is already there', () => {
   const all = [message(1), line(2, 'ana', 'joined'), line(3, 'bo', 'joined'), message(4)];
   const keys = (messages) => rowsOf(messages).map(({ key }) => key);
   expect(keys(all).slice(-2)).toEqual(keys(all.slice(2)));
+});
+
+test('an older page changes the look of no row that is already there', () => {
+  const all = seqs(1, 30).map((seq) => message(seq));
+  const before = rowsOf(all.slice(10));
+  expect(rowsOf(all).slice(-before.length)).toEqual(before);
 });
 
 test('a message is never drawn both as sent and as unsent', () => {

@@ -12,9 +12,14 @@ export type TextRow = {
   endsRun: boolean;
 };
 export type ChatRow =
-  { type: 'day'; key: string; at: string } | LinesRow | TextRow | { type: 'outgoing'; key: string; entry: Outgoing };
+  | { type: 'day'; key: string; at: string }
+  | LinesRow
+  | TextRow
+  | { type: 'outgoing'; key: string; entry: Outgoing; startsRun: boolean };
 
 const LONGEST_PAUSE_IN_RUN = 5 * MINUTE;
+/** So few that they hardly scroll, and none can be spared. */
+const FEW_ROWS = 10;
 
 const dayOf = ({ createdAt }: Message) => new Date(createdAt).toDateString();
 
@@ -31,8 +36,9 @@ function addLine(row: LinesRow, { id, line, author }: Message) {
 type Source = { messages: Message[]; hasOlder: boolean; outgoing: Outgoing[]; myId: string };
 
 /**
- * The rows of a chat, oldest first, with what is still unsent at the end. The list holds its place by the top row's
- * key, so no row is made whose key an older page would change: no day pill above a day that may go on further back.
+ * The rows of a chat, oldest first, with what is still unsent at the end. The list holds its place by its top
+ * row, so what an older page could change is left for that page: the first day's pill, and the first row, which may
+ * turn out to continue a run.
  */
 export function chatRows({ messages, hasOlder, outgoing, myId }: Source): ChatRow[] {
   const rows: ChatRow[] = [];
@@ -60,7 +66,10 @@ export function chatRows({ messages, hasOlder, outgoing, myId }: Source): ChatRo
   }
 
   for (const entry of outgoing) {
-    if (!sent.has(entry.clientId)) rows.push({ type: 'outgoing', key: entry.clientId, entry });
+    if (sent.has(entry.clientId)) continue;
+    const previous = rows[rows.length - 1];
+    const inRun = previous?.type === 'outgoing' || (previous?.type === 'text' && previous.mine);
+    rows.push({ type: 'outgoing', key: entry.clientId, entry, startsRun: !inRun });
   }
-  return rows;
+  return hasOlder && rows.length > FEW_ROWS ? rows.slice(1) : rows;
 }

@@ -61,13 +61,15 @@ export function Composer({ roomId, disabled }: { roomId: string; disabled: boole
           onChangeText={(text) => setDraft(roomId, text)}
           className={clsx(
             'max-h-[100px] min-h-[44px] min-w-0 flex-1 rounded-[22px] border px-4 py-2.5',
-            disabled ? 'border-sunken bg-sunken' : 'border-field-border bg-surface',
+            disabled ? 'border-sunken bg-sunken' : 'border-field-border bg-surface focus:border-action-text',
           )}
           style={{
             color: disabled ? colors.quiet : colors.text,
             fontFamily: fontFamily('regular'),
             fontSize: 16,
             lineHeight: 22,
+            // The focus ring lies on the border, as in other fields.
+            outlineOffset: -2,
           }}
           {...platformProps}
         />

@@ -34,7 +34,7 @@ function contentOf(row: ChatRow, onOpenAuthor: Props['onOpenAuthor']) {
     case 'text':
       return <MessageRow row={row} onOpenAuthor={onOpenAuthor} />;
     case 'outgoing':
-      return <OutgoingRow entry={row.entry} />;
+      return <OutgoingRow entry={row.entry} startsRun={row.startsRun} />;
   }
 }
 

@@ -37,32 +37,44 @@ export function MessageRow({ row, onOpenAuthor }: { row: TextRow; onOpenAuthor: 
   const open = () => onOpenAuthor(message);
 
   return (
-    <View className={clsx('px-4', spacing)}>
-      {startsRun && (
-        // The bubble is drawn over the corner below the name, so that avatar and name make one full-size target.
-        <Touchable
-          aria-label={t('people.profileOf', { name })}
-          disabled={deleted}
-          onPress={open}
-          className="-mb-6 max-w-full flex-row gap-2.5 self-start rounded-md"
-        >
-          <Avatar person={author} size={38} />
-          <Text variant="labelLarge" color="quiet" numberOfLines={1} className="shrink pb-6">
+    <View className={clsx('flex-row items-start gap-1.5 pl-3 pr-4', spacing)}>
+      <View className="w-11">
+        {startsRun && (
+          <Touchable
+            aria-label={t('people.profileOf', { name })}
+            disabled={deleted}
+            onPress={open}
+            className="h-11 w-11 items-center justify-center rounded-full"
+          >
+            <Avatar person={author} size={38} />
+          </Touchable>
+        )}
+      </View>
+      <View className="flex-1 gap-0.5">
+        {startsRun && (
+          // The avatar beside it does the same for a keyboard or a screen reader.
+          <Text
+            variant="labelLarge"
+            color="quiet"
+            numberOfLines={1}
+            onPress={deleted ? undefined : open}
+            className="max-w-full self-start"
+          >
             {name}
           </Text>
-        </Touchable>
-      )}
-      <View className={clsx('ml-12 flex-row items-end gap-1.5', startsRun && 'mt-0.5')}>
-        <Touchable
-          aria-label={t('chat.said', { name, body, time })}
-          disabled={deleted}
-          onPress={open}
-          onLongPress={leaveToSelection}
-          className="max-w-[80%] shrink rounded-[18px]"
-        >
-          <Bubble look="theirs" body={body} />
-        </Touchable>
-        {stamp}
+        )}
+        <View className="flex-row items-end gap-1.5">
+          <Touchable
+            aria-label={t('chat.said', { name, body, time })}
+            disabled={deleted}
+            onPress={open}
+            onLongPress={leaveToSelection}
+            className="max-w-[86%] shrink rounded-[18px]"
+          >
+            <Bubble look="theirs" body={body} />
+          </Touchable>
+          {stamp}
+        </View>
       </View>
     </View>
   );

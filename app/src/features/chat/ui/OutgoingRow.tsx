@@ -1,4 +1,5 @@
 import { ERROR_STATUS, type ErrorCode } from '@hereabouts/contract';
+import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { ApiError } from '@/shared/api';
 import { errorText, useTranslation } from '@/shared/i18n';
@@ -8,10 +9,10 @@ import { addToDraft } from '../model/drafts';
 import type { Outgoing, SendFailure } from '../model/stored-outbox';
 import { Bubble } from './Bubble';
 
-export function OutgoingRow({ entry }: { entry: Outgoing }) {
+export function OutgoingRow({ entry, startsRun }: { entry: Outgoing; startsRun: boolean }) {
   const { t } = useTranslation();
   return (
-    <View className="items-end px-4 pt-1">
+    <View className={clsx('items-end px-4', startsRun ? 'pt-3' : 'pt-1')}>
       <View className="w-full flex-row items-end justify-end gap-1.5">
         {!entry.failure && (
           <View className="mb-0.5">

@@ -1,5 +1,6 @@
 import { HOUR, LIMITS, MINUTE } from '@hereabouts/contract';
 import { untilText, useTranslation } from '@/shared/i18n';
+import { askForLocation, usePosition } from '@/shared/position';
 import { useStack } from '@/shared/routes';
 import { Banner } from '@/shared/ui';
 import type { Silence } from '../model/silence';
@@ -8,6 +9,9 @@ export function SilenceBanner({ roomId, silence }: { roomId: string; silence: Si
   const { t } = useTranslation();
   const stack = useStack();
   const toNearby = { label: t('chat.toNearby'), onPress: () => stack.popTo('Tabs', { screen: 'Nearby' }) };
+  // Nearby explains every other reason for having no location, and how to mend it.
+  const unasked = usePosition(({ status }) => status === 'unasked');
+  const turnOn = { label: t('chat.turnOn'), onPress: unasked ? () => void askForLocation() : toNearby.onPress };
 
   switch (silence.kind) {
     case 'muted':
@@ -40,7 +44,7 @@ export function SilenceBanner({ roomId, silence }: { roomId: string; silence: Si
         />
       );
     case 'noLocation':
-      return <Banner tone="warning" icon="location-outline" text={t('chat.silence.noLocation')} action={toNearby} />;
+      return <Banner tone="warning" icon="location-outline" text={t('chat.silence.noLocation')} action={turnOn} />;
     case 'removed':
     case 'notMember':
       return (

@@ -30,7 +30,7 @@ export const chat = {
   emptyLine: 'Say hello to the people here.',
   membersOnly: 'Only members can read this room',
   unreadable: 'Step back inside to read this room',
-  paused: 'There are newer messages. They appear when you are back inside.',
+  paused: 'There are newer messages to read back inside.',
   silence: {
     outside: 'You are outside this room’s boundary',
     noLocation: 'Sending needs your location',
@@ -40,7 +40,7 @@ export const chat = {
     banned: 'You are banned from this room',
     gone: 'This room is no longer available',
   },
-  outsideDetail: 'Step back inside to send. New messages keep coming for {{minutes}} minutes.',
+  outsideDetail: 'Step back inside to send. Reading pauses after {{minutes}} minutes outside.',
   closesIn: 'Your room closes in {{time}} unless you go back.',
   closesNow: 'Your room is about to close.',
   closedBecause: {
@@ -51,5 +51,6 @@ export const chat = {
   },
   joinAgain: 'Join again',
   viewRoom: 'See room',
+  turnOn: 'Turn on',
   toNearby: 'Nearby',
 } as const;

@@ -5,6 +5,7 @@ export const roomInfo = {
   members: 'Members',
   banned: 'Banned',
   search: 'Search members',
+  clearSearch: 'Clear search',
   noMatch: 'Nobody here has that name',
   noMatchLine: 'Check the spelling, or try a part of it.',
   nobody: { members: 'Nobody is here', banned: 'Nobody is banned' },
