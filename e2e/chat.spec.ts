@@ -97,8 +97,6 @@ test('reading 40 rows back, the same row stays put while 5 messages arrive, and 
   const page = await scene.openChat(scene.member);
   await expect(line(page, 200)).toBeInViewport();
   for (let step = 0; step < 5; step++) await scrollBy(page, -440);
-  await expect(page.getByRole('button', { name: 'Earlier messages' })).not.toHaveAttribute('aria-busy', 'true');
-  await settle(page);
   const place = await middleBubble(page);
   expect(parseInt(place.text.slice(5))).toBeLessThanOrEqual(160);
 
@@ -121,12 +119,11 @@ test('an older page arrives without moving what is being read, back to the first
   const held = new Promise((resolve) => (release = resolve));
   await page.route(/messages\?before=/, (route) => held.then(() => route.continue()));
   for (let step = 0; step < 7; step++) await scrollBy(page, -440);
+  await expect(button(page, 'Earlier messages')).toHaveAttribute('aria-busy', 'true');
   const place = await middleBubble(page);
 
-  const answered = page.waitForResponse(/messages\?before=/);
   release();
-  await answered;
-  await expect(page.getByRole('button', { name: 'Earlier messages' })).not.toHaveAttribute('aria-busy', 'true');
+  await expect(button(page, 'Earlier messages')).toBeHidden();
   await settle(page);
   expect(await middleBubble(page)).toEqual(place);
 

@@ -72,9 +72,9 @@ test('check 7: a banned member no longer finds the room in Nearby, until the ban
   await expect(composer(page)).toBeDisabled();
   await expectAccessible(page);
   await button(page, 'Nearby').click();
-  await expect(page.getByText('No rooms here yet')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'No rooms here yet' })).toBeVisible();
   await page.reload();
-  await expect(page.getByText('No rooms here yet')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'No rooms here yet' })).toBeVisible();
 
   await info.getByRole('radio', { name: 'Banned' }).click();
   await moderate(info, member);
@@ -107,7 +107,7 @@ test('check 8: when the creator leaves, members see the room closed and the comp
   await openRoomInfo(info);
   await expectAccessible(info);
   await pressAndConfirm(info, 'Leave and close');
-  await expect(info.getByText('No rooms here yet')).toBeVisible();
+  await expect(info.getByRole('heading', { name: 'No rooms here yet' })).toBeVisible();
 
   for (const look of [() => {}, () => page.reload()]) {
     await look();
@@ -173,7 +173,7 @@ test('a guest can become a member from Room info, and a member can leave', async
 
   await openRoomInfo(page);
   await pressAndConfirm(page, 'Leave');
-  await expect(page.getByTestId('room-row')).toContainText('2 members');
+  await expect(page.getByTestId('room-row')).toHaveAccessibleName(/2 members/);
   expect((await guest.room(scene.room)).myRole).toBeNull();
 });
 

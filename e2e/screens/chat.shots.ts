@@ -89,7 +89,7 @@ test('chat, and what stands in the way of sending', async ({ server, openApp }) 
   await shootAt('This room is not available', 'chat-gone');
 });
 
-test('chat: empty, read back, without location, paused and closed', async ({ server, openApp }) => {
+test('chat: empty, loading, read back, without location, paused and closed', async ({ server, openApp }) => {
   const { at, room, creator, me, chat } = await festival(server);
   const empty = await creator.createRoom({ name: 'A quiet corner with a very long name too' });
   const host = await openApp(creator, { at, path: `rooms/${empty.id}/chat` });
@@ -105,6 +105,18 @@ test('chat: empty, read back, without location, paused and closed', async ({ ser
   await lost.getByText('Sending needs your location').waitFor();
   await shoot(lost, 'chat-no-location', ['phone']);
   await lost.close();
+
+  let fail;
+  const failing = new Promise((resolve) => (fail = resolve));
+  const refusal = { status: 500, json: { error: { code: 'internal', message: '' } } };
+  const prepare = (slow) => slow.route(/\/messages/, (route) => failing.then(() => route.fulfill(refusal)));
+  const waiting = await openApp(me, { ...chat, prepare });
+  await composer(waiting).waitFor();
+  await shoot(waiting, 'chat-loading', ['phone']);
+  fail();
+  await waiting.getByText('This did not load').waitFor();
+  await shoot(waiting, 'chat-failed', ['phone']);
+  await waiting.close();
 
   await fillHistory(server, room, creator, 30);
   const page = await openApp(me, chat);

@@ -34,16 +34,9 @@ export function Conversation({ room, isMember }: { room: RoomDetail; isMember: b
     <MessageList
       rows={rows}
       onOpenAuthor={openAuthor}
-      onStartReached={loadOlder}
+      onLoadOlder={loadOlder}
       onFollow={() => history.trim(room.id)}
-      header={
-        // It keeps its height when the last page arrives, so that the rows below stay put.
-        <View className="h-14 items-center justify-center">
-          {loadOlder && (
-            <Button variant="ghost" size="small" label={t('chat.earlier')} busy={isFetching} onPress={loadOlder} />
-          )}
-        </View>
-      }
+      loading={isFetching}
       footer={
         <View className="pb-3">
           {isMember && paused && <Note text={t('chat.paused')} />}

@@ -3,7 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '@/shared/i18n';
-import { Chip } from '@/shared/ui';
+import { Button, Chip } from '@/shared/ui';
 import { useReadingOrder } from '@/shared/ui/use-reading-order';
 import type { ChatRow } from '../model/chat-rows';
 import { MessageRow } from './MessageRow';
@@ -13,10 +13,11 @@ import { useFollowing } from './use-following';
 
 type Props = {
   rows: ChatRow[];
-  header: ReactElement;
+  loading: boolean;
   footer: ReactElement;
   onOpenAuthor: (message: Message) => void;
-  onStartReached?: () => void;
+  /** Given while there is more to page back to. */
+  onLoadOlder?: () => void;
   /** Called as rows arrive while the reader is at the end. */
   onFollow: () => void;
 };
@@ -42,9 +43,9 @@ function Cell({ index, children }: PropsWithChildren<{ index: number }>) {
   return <View ref={useReadingOrder(index)}>{children}</View>;
 }
 
-export function MessageList({ rows, header, footer, onOpenAuthor, onStartReached, onFollow }: Props) {
+export function MessageList({ rows, loading, footer, onOpenAuthor, onLoadOlder, onFollow }: Props) {
   const { t } = useTranslation();
-  const { listProps, away, unseen, follow } = useFollowing(rows, onFollow);
+  const { listProps, atStart, away, unseen, follow } = useFollowing(rows, onFollow);
 
   return (
     <View className="flex-1">
@@ -57,13 +58,18 @@ export function MessageList({ rows, header, footer, onOpenAuthor, onStartReached
         keyExtractor={keyOf}
         getItemType={typeOf}
         maintainVisibleContentPosition={FROM_THE_END}
-        onStartReached={onStartReached}
+        onStartReached={onLoadOlder}
         onStartReachedThreshold={1}
-        ListHeaderComponent={header}
         ListFooterComponent={footer}
         keyboardShouldPersistTaps="handled"
         {...listProps}
       />
+      {atStart && onLoadOlder && (
+        // Over the list: as its header, it would give way to a row not yet measured, and the rest would jump.
+        <View className="absolute inset-x-0 top-1 items-center" style={{ pointerEvents: 'box-none' }}>
+          <Button variant="secondary" size="small" label={t('chat.earlier')} busy={loading} onPress={onLoadOlder} />
+        </View>
+      )}
       {away && (
         <View className="absolute inset-x-0 bottom-1 items-center" style={{ pointerEvents: 'box-none' }}>
           <Chip

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import type { ChatRow } from '../model/chat-rows';
 
-/** Within this many points of the end, the reader is still at it. */
+/** Within this many points of an end, the reader is at it. */
 const END_SLACK = 48;
 
 /**
@@ -15,6 +15,7 @@ export function useFollowing(rows: ChatRow[], onFollow: () => void) {
   const following = useRef(true);
   const last = useRef({ offset: 0, height: 0 });
   const [leftAtSeq, setLeftAtSeq] = useState<number | null>(null);
+  const [atStart, setAtStart] = useState(true);
 
   const theirSeqs = rows.flatMap((row) => (row.type === 'text' && !row.mine ? row.message.seq : []));
   const lastQueuedAt = Math.max(0, ...rows.flatMap((row) => (row.type === 'outgoing' ? row.entry.queuedAt : [])));
@@ -35,6 +36,7 @@ export function useFollowing(rows: ChatRow[], onFollow: () => void) {
     // When rows above go or shrink, the offset falls by no more than the height does.
     const movedUp = last.current.offset - offset > Math.max(0, last.current.height - height);
     last.current = { offset, height };
+    setAtStart(offset <= END_SLACK);
     if (height - offset - nativeEvent.layoutMeasurement.height <= END_SLACK) {
       following.current = true;
       setLeftAtSeq(null);
@@ -60,6 +62,7 @@ export function useFollowing(rows: ChatRow[], onFollow: () => void) {
 
   return {
     listProps: { ref: list, onScroll, onContentSizeChange: keepAtEnd, onLayout: keepAtEnd },
+    atStart,
     away: leftAtSeq !== null,
     unseen: leftAtSeq === null ? 0 : theirSeqs.filter((seq) => seq > leftAtSeq).length,
     follow,
