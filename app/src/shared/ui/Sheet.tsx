@@ -55,6 +55,9 @@ export function Sheet({ open, onClose, title, hideTitle = false, children }: She
               accessibilityRole={null}
               accessibilityLabel={null}
               enablePanDownToClose
+              // Over-dragging hangs spare padding below the window. A browser scrolls to it as the focus moves in.
+              enableOverDrag={false}
+              overDragResistanceFactor={0}
               enableContentPanningGesture={false}
               animationConfigs={TIMING}
               topInset={insets.top + 24}
