@@ -50,6 +50,8 @@ test('the Profile sheet shows points and badges, and Escape closes it', async ({
     )
     .toBeGreaterThan(0);
   await expectAccessible(page);
+  const { y, height } = await button(page, 'Report').boundingBox();
+  expect(page.viewportSize().height - y - height, 'the space under the last button').toBeLessThan(20);
   await page.keyboard.press('Escape');
   await expect(sheet).toBeHidden();
 });

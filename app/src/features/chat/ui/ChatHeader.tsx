@@ -9,6 +9,7 @@ export function ChatHeader({ room, opensInfo }: { room: RoomDetail; opensInfo: b
   const stack = useStack();
   const members = t('rooms.members', { count: room.memberCount });
   const standing = room.state === 'closed' ? t('rooms.badges.closed') : room.myRole === 'guest' && t('chat.asGuest');
+  const facts = [members, standing].filter(Boolean).join(' · ');
 
   const title = (
     <View className="shrink grow">
@@ -16,7 +17,7 @@ export function ChatHeader({ room, opensInfo }: { room: RoomDetail; opensInfo: b
         {room.name}
       </Text>
       <Text variant="bodySmall" color="quiet" numberOfLines={1} maxFontSizeMultiplier={1.5}>
-        {[members, standing].filter(Boolean).join(' · ')}
+        {facts}
       </Text>
     </View>
   );
@@ -25,7 +26,7 @@ export function ChatHeader({ room, opensInfo }: { room: RoomDetail; opensInfo: b
     <Header>
       {opensInfo ? (
         <Touchable
-          aria-label={t('chat.openInfo', { name: room.name, members })}
+          aria-label={t('chat.openInfo', { name: room.name, facts })}
           onPress={() => stack.navigate('RoomInfo', { roomId: room.id })}
           className="min-h-[48px] flex-row items-center gap-2 rounded-md pr-2.5"
         >

@@ -1,4 +1,5 @@
 import type { PublicProfile } from '@hereabouts/contract';
+import { clsx } from 'clsx';
 import { Image } from 'expo-image';
 import { View } from 'react-native';
 import { serverUrl } from '@/shared/api';
@@ -36,7 +37,11 @@ export function ProfileFacts({ profile }: { profile: PublicProfile }) {
       {badges.length > 0 && (
         <View className="flex-row flex-wrap justify-center gap-y-3">
           {badges.map(({ id, name, badgeUrl }) => (
-            <View key={id} accessible className="w-1/3 items-center gap-1 px-1">
+            <View
+              key={id}
+              accessible
+              className={clsx('items-center gap-1 px-1', badges.length === 4 ? 'w-1/4' : 'w-1/3')}
+            >
               <Image source={{ uri: serverUrl(badgeUrl) }} accessibilityLabel="" style={BADGE_SIZE} />
               <Text variant="bodySmall" className="text-center">
                 {name}

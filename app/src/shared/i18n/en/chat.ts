@@ -2,7 +2,7 @@ const READ_ONLY = 'It stays readable for {{keptHours}} hours after closing.';
 
 export const chat = {
   title: 'Chat',
-  openInfo: '{{name}}, {{members}}. Room info',
+  openInfo: '{{name}}, {{facts}}. Room info',
   asGuest: 'You are a guest',
   message: 'Message',
   cannotSend: 'Sending is off',
