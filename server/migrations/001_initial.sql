@@ -83,7 +83,7 @@ create table rooms (
   close_reason text check (close_reason in ('creator_left', 'inactive', 'manual', 'operator')),
   closed_at timestamptz, -- null while open
   creator_outside_since timestamptz,
-  creator_maybe_outside boolean not null default false, -- the last ping was outside, but vague
+  creator_doubted_since timestamptz, -- the first of their pings in a row outside, however vague
   check_at timestamptz, -- the sweep has nothing to do here before this; null once hidden
   member_count int not null default 1,
   last_seq int not null default 0,

@@ -22,7 +22,7 @@ export async function openContext(
   const database = await openDatabase(settings, log);
   try {
     const { db } = database;
-    await migrate(db);
+    await database.patiently(migrate);
     const context = {
       db,
       settings,

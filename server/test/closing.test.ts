@@ -94,7 +94,12 @@ describe("the creator's clock", () => {
     const { at, creator } = await roomScene(server);
     const vague = { ...north(at, 400), accuracy: 300 };
     const countdowns = [];
-    for (const fix of [vague, at, vague, vague]) countdowns.push((await creator.ping(fix)).rooms[0].closesAt);
+    for (const fix of [vague, at, vague, vague]) {
+      server.clock.advance(MINUTE);
+      // The same fix, sent for Nearby too, is not a second one.
+      await creator.nearby(fix);
+      countdowns.push((await creator.ping(fix)).rooms[0].closesAt);
+    }
     expect(countdowns).toEqual([null, null, null, inMinutes(15)]);
   });
 

@@ -117,6 +117,9 @@ test('a new room notifies only those who can see it now', async () => {
     [{ at }, { at }, { at: north(at, 400) }, { at, birthYear }].map((options) => server.signUp(options)),
   );
   await creator.createRoom({ adult: true });
+  expect(await entries(inside, 'nearbyRoom')).toHaveLength(1);
+  await inside.call('block', { params: { userId: creator.id } });
+  expect(await entries(inside, 'nearbyRoom')).toEqual([]);
   expect([inside, creator, outside, minor, stale].map((person) => pushes(person, 'nearbyRoom').length)).toEqual([
     1, 0, 0, 0, 0,
   ]);

@@ -35,7 +35,7 @@ export const inboxEntrySchema = z.object({
   category: noticePrefsSchema.keyof(),
   kind: z.enum(Object.keys(NOTICE_KINDS) as [NoticeKind, ...NoticeKind[]]),
   room: z.object({ id: z.string(), name: z.string() }).nullable(),
-  actor: personSchema.nullable().describe('Who joined or left'),
+  actor: personSchema.nullable().describe('Who joined, left or opened the room'),
   achievement: z.object({ id: z.string(), name: z.string() }).nullable(),
   until: instant.nullable().describe('When a mute ends'),
   read: z.boolean(),

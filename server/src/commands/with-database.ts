@@ -8,7 +8,7 @@ export async function withDatabase(work: (db: Db) => Promise<void>): Promise<voi
   const settings = loadSettings();
   const database = await openDatabase(settings, createLog(settings.logLevel));
   try {
-    await work(database.db);
+    await database.patiently(work);
   } finally {
     await database.close();
   }

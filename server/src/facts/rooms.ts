@@ -19,7 +19,7 @@ export const ROOM_COLUMNS = [
   'rooms.closeReason',
   'rooms.closedAt',
   'rooms.creatorOutsideSince',
-  'rooms.creatorMaybeOutside',
+  'rooms.creatorDoubtedSince',
   'rooms.memberCount',
   'rooms.lastSeq',
   'rooms.lastActivityAt',

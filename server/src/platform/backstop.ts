@@ -10,6 +10,7 @@ const SHARES: Partial<Record<Action, number>> = {
   'room:join': 1 / 4,
   createRoom: 1 / 10,
   changeTerms: 1 / 10,
+  block: 1 / 10,
   report: 1 / 20,
   setAvatar: 1 / 40,
   askSupport: 1 / 100,

@@ -1,8 +1,16 @@
-import { accuracyOf, distanceBetween, isInside, LIMITS, type CloseReason, type Fix } from '@hereabouts/contract';
+import {
+  accuracyOf,
+  distanceBetween,
+  isInside,
+  LIMITS,
+  SECOND,
+  type CloseReason,
+  type Fix,
+} from '@hereabouts/contract';
 import { boundaryOf, type Placed } from './position';
 import { later } from './time';
 
-export type CreatorClock = { creatorOutsideSince: Date | null; creatorMaybeOutside: boolean };
+export type CreatorClock = { creatorOutsideSince: Date | null; creatorDoubtedSince: Date | null };
 
 export type Closable = {
   closedAt: Date | null;
@@ -38,14 +46,18 @@ export function isGone(room: Closable, now: Date): boolean {
   return closing !== null && hiddenFrom(closing) <= now;
 }
 
+/** An app sends one fix twice when it pings and also asks for Nearby. */
+const SAME_FIX_WITHIN = 10 * SECOND;
+
 /**
  * The creator's clock after one of their pings. Only pings move it, as a locked phone is silent wherever it is. A ping
  * whose full accuracy still reaches the room may be a bad fix, so it counts only as the second outside in a row.
  */
 export function creatorClockAfter(room: Placed & CreatorClock, fix: Fix, now: Date): CreatorClock {
   const boundary = boundaryOf(room);
-  if (isInside(fix, boundary)) return { creatorOutsideSince: null, creatorMaybeOutside: false };
+  if (isInside(fix, boundary)) return { creatorOutsideSince: null, creatorDoubtedSince: null };
   const vague = distanceBetween(fix, boundary.center) <= room.radiusM + accuracyOf(fix);
-  const starts = !vague || room.creatorMaybeOutside;
-  return { creatorOutsideSince: room.creatorOutsideSince ?? (starts ? now : null), creatorMaybeOutside: true };
+  const creatorDoubtedSince = room.creatorDoubtedSince ?? now;
+  const starts = !vague || later(creatorDoubtedSince, SAME_FIX_WITHIN) <= now;
+  return { creatorOutsideSince: room.creatorOutsideSince ?? (starts ? now : null), creatorDoubtedSince };
 }

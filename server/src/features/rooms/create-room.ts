@@ -50,7 +50,7 @@ export async function createRoom(context: Context, creatorId: string, input: New
     await requireRoomToSpare(tx, creatorId, now);
 
     const place = { centerLat: input.center.lat, centerLng: input.center.lng, radiusM: input.radiusM };
-    const clock = creatorClockAfter({ ...place, creatorOutsideSince: null, creatorMaybeOutside: false }, ping, now);
+    const clock = creatorClockAfter({ ...place, creatorOutsideSince: null, creatorDoubtedSince: null }, ping, now);
     const state = { ...clock, closedAt: null, closeReason: null, lastActivityAt: now };
     const room = await tx.db
       .insertInto('rooms')
@@ -79,7 +79,7 @@ export async function createRoom(context: Context, creatorId: string, input: New
     const others = (await tellOnlookers(tx, room, now)).filter((userId) => userId !== creatorId);
     await notify(
       tx,
-      others.map((userId) => ({ userId, kind: 'room_opened', roomId: room.id })),
+      others.map((userId) => ({ userId, kind: 'room_opened', roomId: room.id, actorId: creatorId })),
     );
     return readRoom(tx, creator, room.id);
   });

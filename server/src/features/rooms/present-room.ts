@@ -5,7 +5,7 @@ import { closingOf, creatorDeadline, type Closable } from '../../rules/closing';
 import { boundaryOf, isFresh, positionFault } from '../../rules/position';
 import { stillAhead } from '../../rules/time';
 
-export type ListedRoom = Omit<RoomRecord, 'passwordHash' | 'creatorMaybeOutside' | 'lastSeq'> & {
+export type ListedRoom = Omit<RoomRecord, 'passwordHash' | 'creatorDoubtedSince' | 'lastSeq'> & {
   hasPassword: boolean;
 };
 

@@ -36,7 +36,7 @@ async function storePings({ db, clock }: Context, jobs: PingJob[]): Promise<Plac
 async function moveCreatorClock(tx: Transaction, room: RoomRecord, fix: Fix, now: Date): Promise<void> {
   const clock = creatorClockAfter(room, fix, now);
   const countdownChanged = clock.creatorOutsideSince !== room.creatorOutsideSince;
-  if (!countdownChanged && clock.creatorMaybeOutside === room.creatorMaybeOutside) return;
+  if (!countdownChanged && clock.creatorDoubtedSince === room.creatorDoubtedSince) return;
   Object.assign(room, clock);
   const checkAt = nextClosing(room).at;
   await tx.db

@@ -1,3 +1,4 @@
+import { SECOND } from '@hereabouts/contract';
 import { sql } from 'kysely';
 import type { Logger } from 'pino';
 import { codeOf, SetupError } from '../errors';
@@ -7,6 +8,8 @@ import { connectPool, type Db } from './pool';
 export type Database = {
   db: Db;
   embedded: boolean;
+  /** Runs work that may take longer than a request is allowed to, such as a migration or a backup. */
+  patiently(work: (db: Db) => Promise<void>): Promise<void>;
   /** Does what PostgreSQL's background workers would, where there are none. */
   tidy(): Promise<void>;
   close(): Promise<void>;
@@ -21,6 +24,7 @@ async function openEmbedded(dataDir: string | null, log: Logger): Promise<Databa
   return {
     db,
     embedded: true,
+    patiently: (work) => work(db),
     async tidy() {
       await sql`vacuum`.execute(db);
       await sql`checkpoint`.execute(db);
@@ -32,8 +36,12 @@ async function openEmbedded(dataDir: string | null, log: Logger): Promise<Databa
   };
 }
 
+/** A database that stops answering must not hold requests for good, nor a node that stops running hold its locks. */
+const TIME_LIMITS = { query_timeout: 15 * SECOND, idle_in_transaction_session_timeout: 10 * SECOND };
+
 async function openPostgres(connectionString: string, log: Logger): Promise<Database> {
-  const db = connectPool({ connectionString, max: 10, application_name: 'hereabouts' }, log);
+  const address = { connectionString, application_name: 'hereabouts' };
+  const db = connectPool({ ...address, ...TIME_LIMITS, max: 10 }, log);
   try {
     await sql`select`.execute(db);
   } catch (error) {
@@ -41,7 +49,11 @@ async function openPostgres(connectionString: string, log: Logger): Promise<Data
     const reason = (error instanceof Error && error.message) || codeOf(error);
     throw new SetupError(`Cannot open the database at DATABASE_URL: ${reason}`);
   }
-  return { db, embedded: false, tidy: async () => {}, close: () => db.destroy() };
+  async function patiently(work: (db: Db) => Promise<void>): Promise<void> {
+    const unlimited = connectPool({ ...address, max: 1 }, log);
+    await work(unlimited).finally(() => unlimited.destroy());
+  }
+  return { db, embedded: false, patiently, tidy: async () => {}, close: () => db.destroy() };
 }
 
 export const openDatabase = ({ databaseUrl, dataDir }: Settings, log: Logger): Promise<Database> =>

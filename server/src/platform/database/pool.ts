@@ -2,7 +2,7 @@ import { SECOND } from '@hereabouts/contract';
 import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPoolClient } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
-import { overloaded } from '../errors';
+import { isOutage, overloaded } from '../errors';
 import type { Tables } from './tables';
 
 export type Db = Kysely<Tables>;
@@ -38,9 +38,18 @@ export function connectPool(config: pg.PoolConfig, log: Logger): Db {
       client.release(true);
       throw error;
     }
-    const query = (text: string, values: unknown[]) =>
-      client.query(values.length > 0 ? { name: nameOf(text), text, values } : text);
-    const wrapper = { query, release: () => client.release() } as unknown as PostgresPoolClient;
+    // After a time-out the connection is still busy with its query, so it is used for nothing more.
+    let broken = false;
+    async function query(text: string, values: unknown[]) {
+      if (broken) throw overloaded();
+      try {
+        return await client.query(values.length > 0 ? { name: nameOf(text), text, values } : text);
+      } catch (error) {
+        broken = isOutage(error);
+        throw error;
+      }
+    }
+    const wrapper = { query, release: () => client.release(broken) } as unknown as PostgresPoolClient;
     prepared.set(client, wrapper);
     return wrapper;
   }

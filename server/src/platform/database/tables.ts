@@ -52,7 +52,7 @@ export type Tables = {
     closeReason: CloseReason | null;
     closedAt: Date | null;
     creatorOutsideSince: Date | null;
-    creatorMaybeOutside: Generated<boolean>;
+    creatorDoubtedSince: Date | null;
     checkAt: Date | null;
     memberCount: Generated<number>;
     lastSeq: Generated<number>;
