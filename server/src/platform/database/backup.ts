@@ -2,7 +2,6 @@
 // table's name, a tab and a row as JSON, and the last is END. Unlogged tables, which hold positions, are left out.
 import { createReadStream, createWriteStream, existsSync, renameSync, rmSync } from 'node:fs';
 import { createInterface } from 'node:readline';
-import { compose } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { createGunzip, createGzip } from 'node:zlib';
 import { sql } from 'kysely';
@@ -71,7 +70,10 @@ export async function writeBackup(db: Db, file: string): Promise<void> {
 
 async function* linesOf(file: string): AsyncGenerator<string> {
   try {
-    yield* createInterface({ input: compose(createReadStream(file), createGunzip()) });
+    const input = createGunzip();
+    // A failure to read destroys `input`, which ends the lines with that error.
+    pipeline(createReadStream(file), input).catch(() => {});
+    yield* createInterface({ input });
   } catch (error) {
     throw new SetupError(`Cannot read ${file} as a backup (${codeOf(error)}).`);
   }
