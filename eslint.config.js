@@ -4,7 +4,7 @@ import typescript from 'typescript-eslint';
 
 // A feature may import only those after it.
 const SERVER_FEATURES = 'operator account moderation rooms chat rewards notices auth'.split(' ');
-const APP_FEATURES = 'sign-in nearby room-preview create-room chat room-info people rewards inbox preferences'.split(
+const APP_FEATURES = 'sign-in nearby room-preview create-room chat room-info rewards people inbox preferences'.split(
   ' ',
 );
 

@@ -7,6 +7,4 @@ export { PositionTracking } from '@/shared/position';
 export { DeliveryHost } from '@/features/chat/DeliveryHost';
 export { ProfileSheet } from '@/features/people';
 
-// rewards
-
 export { InboxUpdates } from '@/features/inbox/api/InboxUpdates';

@@ -2,6 +2,6 @@
 
 export { NearbyScreen as Nearby } from '@/features/nearby/NearbyScreen';
 
-// export { AchievementsScreen as Achievements } from '@/features/rewards/AchievementsScreen';
+export { AchievementsScreen as Achievements } from '@/features/rewards/AchievementsScreen';
 
-// export { LeaderboardScreen as Leaderboard } from '@/features/rewards/LeaderboardScreen';
+export { LeaderboardScreen as Leaderboard } from '@/features/rewards/LeaderboardScreen';

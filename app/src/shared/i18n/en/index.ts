@@ -20,7 +20,7 @@ export { roomInfo } from './room-info';
 
 export { people } from './people';
 
-// export { rewards } from './rewards';
+export { rewards } from './rewards';
 
 export { inbox } from './inbox';
 

@@ -1,0 +1,77 @@
+import type { Period, Standing } from '@hereabouts/contract';
+import { clsx } from 'clsx';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { openProfile } from '@/features/people';
+import { useTranslation } from '@/shared/i18n';
+import { useStack } from '@/shared/routes';
+import {
+  CardList,
+  EmptyState,
+  OfflineBanner,
+  QueryState,
+  Screen,
+  Segmented,
+  TabHeader,
+  Text,
+  useLayout,
+} from '@/shared/ui';
+import { useLeaderboard } from './api/queries';
+import { StandingRow } from './ui/StandingRow';
+
+const PERIODS = ['all', 'week'] as const;
+
+export function LeaderboardScreen() {
+  const stack = useStack();
+  const { t } = useTranslation();
+  const { compact } = useLayout();
+  const [period, setPeriod] = useState<Period>('all');
+  const query = useLeaderboard(period);
+  const me = query.data?.me;
+
+  const row = (standing: Standing, testID: string) => (
+    <StandingRow
+      testID={testID}
+      standing={standing}
+      mine={standing.user.id === me?.user.id}
+      onPress={() => openProfile({ userId: standing.user.id })}
+    />
+  );
+
+  return (
+    <Screen header={<TabHeader title={t('common.tabs.Leaderboard')} />} footer={me && row(me, 'my-standing')}>
+      <OfflineBanner className="mx-4 mt-3" />
+      <View className={clsx('px-4 pb-1 pt-3', compact ? 'gap-2' : 'flex-row items-center gap-4')}>
+        <Segmented
+          label={t('rewards.period')}
+          options={PERIODS.map((value) => ({ value, label: t(`rewards.periods.${value}`) }))}
+          value={period}
+          onChange={setPeriod}
+          className={clsx(!compact && 'w-[320px]')}
+        />
+        <Text variant="bodySmall" color="quiet" className="shrink">
+          {t(`rewards.periodLines.${period}`)}
+        </Text>
+      </View>
+      <QueryState query={query}>
+        {({ entries }) =>
+          entries.length === 0 ? (
+            <EmptyState
+              icon="podium-outline"
+              title={t(`rewards.empty.${period}`)}
+              line={t('rewards.emptyLine')}
+              action={{ label: t('rewards.findRoom'), onPress: () => stack.navigate('Tabs', { screen: 'Nearby' }) }}
+            />
+          ) : (
+            <CardList
+              key={period}
+              data={entries}
+              keyExtractor={({ user }) => user.id}
+              renderItem={(standing) => row(standing, 'standing-row')}
+            />
+          )
+        }
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,16 @@
+import type { Period } from '@hereabouts/contract';
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { call, queryKeys } from '@/shared/api';
+
+// Tabs stay mounted, so each query listens only while its tab is in front, and loads afresh whenever it comes back.
+
+export const useAchievements = () =>
+  useQuery({ queryKey: queryKeys.achievements, queryFn: () => call('achievements'), subscribed: useIsFocused() });
+
+export const useLeaderboard = (period: Period) =>
+  useQuery({
+    queryKey: queryKeys.leaderboard(period),
+    queryFn: () => call('leaderboard', { query: { period } }),
+    subscribed: useIsFocused(),
+  });
