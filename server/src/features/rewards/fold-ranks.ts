@@ -37,7 +37,7 @@ const split = (db: Db, { board, firstKey, size }: Row<'rankSpans'>, spanSize: nu
     on conflict (board, first_key) do update set size = excluded.size`.execute(db);
 
 /** Folds the logged moves into the spans and keeps those near `spanSize`, in time that grows with the moves alone. */
-export async function foldRanks({ db, clock }: Context, spanSize = SPAN_SIZE): Promise<void> {
+export async function foldRanks({ db, clock }: Pick<Context, 'db' | 'clock'>, spanSize = SPAN_SIZE): Promise<void> {
   // Last week stays, for a node whose clock is behind this one's.
   const oldestWeek = weekOf(clock.now()) - 1;
   // In one snapshot, the scores are exactly what the folded moves describe, whatever commits meanwhile.
