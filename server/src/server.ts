@@ -7,6 +7,7 @@ import { serveAuth } from './features/auth/routes';
 import { serveChat } from './features/chat/routes';
 import { serveModeration } from './features/moderation/routes';
 import { serveNotices } from './features/notices/routes';
+import { serveOperator } from './features/operator/routes';
 import { serveRewards } from './features/rewards/routes';
 import { wipePings } from './features/rooms/record-ping';
 import { serveRooms } from './features/rooms/routes';
@@ -35,7 +36,16 @@ export type RunningServer = {
   close(): Promise<void>;
 };
 
-const FEATURES = [serveAccount, serveModeration, serveRooms, serveChat, serveRewards, serveNotices, serveAuth];
+const FEATURES = [
+  serveOperator,
+  serveAccount,
+  serveModeration,
+  serveRooms,
+  serveChat,
+  serveRewards,
+  serveNotices,
+  serveAuth,
+];
 
 async function listen(http: FastifyInstance, { host, port }: Settings): Promise<string> {
   await http.listen({ host, port }).catch((error: unknown) => {

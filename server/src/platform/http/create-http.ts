@@ -12,7 +12,7 @@ function sendError(reply: FastifyReply, error: WireError): FastifyReply {
 }
 
 /** Fastify's own refusals, in our shape. Their messages are not passed on, as some quote the body. */
-function asRefusal(error: unknown, request: FastifyRequest): unknown {
+export function asRefusal(error: unknown, request: FastifyRequest): unknown {
   if (codeOf(error) === 'FST_ERR_CTP_BODY_TOO_LARGE') {
     return new Refusal('too_large', { message: `The body is over ${request.routeOptions.bodyLimit / 1024} KB.` });
   }

@@ -1,0 +1,31 @@
+/** @jsxImportSource preact */
+import { HOUR, LIMITS, MINUTE } from '@hereabouts/contract';
+import { Document } from './Document';
+
+const ANSWERS = {
+  'Why can’t I see a room?':
+    'A room is listed only while you are inside its boundary. Check that location is on and set to precise, then pull the list to refresh. You also don’t see rooms that you are banned from, or rooms for adults if you are under 18.',
+  'Why can’t I send a message?': `A banner above the message box says why: you are outside the boundary, you are muted, or the room has closed. After stepping outside you can keep reading for ${LIMITS.readAfterLeavingBoundary / MINUTE} minutes.`,
+  'When does a room close?': `When its creator closes it, leaves it or is outside its boundary for ${LIMITS.closeAfterCreatorOutside / MINUTE} minutes, or after ${LIMITS.closeAfterSilence / MINUTE} minutes with no messages. Members can read it for ${LIMITS.closedRoomKeptFor / HOUR} hours more.`,
+  'Who can see where I am?': `Nobody is shown your position. The server keeps only your latest one, for ${LIMITS.ping.keptFor / MINUTE} minutes, to check boundaries. The people in a room can tell that you were inside it to join or post, and a room’s centre is public.`,
+  'Someone is bothering me':
+    'Tap their name, then Block or Report. A block hides your messages from each other, and they are not told. A report goes to this server’s operators. If you are in danger, call your local emergency number.',
+  'How do I earn points?':
+    'Creating a room earns 10 points, for up to five rooms a day. Joining a room for the first time earns 5, and a message earns 1, up to 100 a day. Guests earn none.',
+  'How do I delete my account?':
+    'In Settings, choose Delete account. Your number, username and avatar are erased, your rooms close, and your messages stay under “deleted user”.',
+  'I need something else':
+    'Write to this server’s operators with the support form in Settings. It works even if your account is suspended.',
+};
+
+export const HelpPage = () => (
+  <Document title="Help" home="/app/" width="prose">
+    <h1>Help</h1>
+    {Object.entries(ANSWERS).map(([question, answer]) => (
+      <section key={question} className="card">
+        <h2>{question}</h2>
+        <p>{answer}</p>
+      </section>
+    ))}
+  </Document>
+);

@@ -1,0 +1,85 @@
+/** @jsxImportSource preact */
+import cookie from '@fastify/cookie';
+import formBody from '@fastify/formbody';
+import { ERROR_STATUS, type WireError } from '@hereabouts/contract';
+import type { FastifyInstance, FastifyReply } from 'fastify';
+import type { VNode } from 'preact';
+import { z } from 'zod';
+import type { Api } from '../../platform/api';
+import type { Context } from '../../platform/context';
+import { parseInput, Refusal, toWireError } from '../../platform/errors';
+import { asRefusal } from '../../platform/http/create-http';
+import { randomToken } from '../../platform/secrets';
+import { serveActions } from './action-routes';
+import { servePages } from './page-routes';
+import { sendPage } from './pages/Document';
+import { FaultPage } from './pages/FaultPage';
+import { HelpPage } from './pages/HelpPage';
+import { SignInPage } from './pages/SignInPage';
+import { forgetLapsedSignIns, operatorOf, signInOperator, signOutOperator } from './sign-in';
+import { CONSOLE, cookieOf, formTokenFor, requireOwnForm, setCookie } from './visit';
+
+const SIGN_IN = `${CONSOLE}/sign-in`;
+const signInSchema = z.object({ name: z.string().max(1000), password: z.string().max(1000) });
+
+function sendFault(reply: FastifyReply, { code, retryAfter }: WireError, page: VNode): FastifyReply {
+  if (retryAfter) reply.header('retry-after', retryAfter);
+  return sendPage(reply.code(ERROR_STATUS[code]), page);
+}
+
+function serveSignIn(http: FastifyInstance, context: Context): void {
+  http.get('/sign-in', async (request, reply) => {
+    const visitor = cookieOf(request) || randomToken();
+    if (await operatorOf(context, visitor)) return reply.redirect(CONSOLE, 303);
+    setCookie(context, reply, visitor);
+    return sendPage(reply, <SignInPage formToken={formTokenFor(context, visitor)} />);
+  });
+
+  http.post('/sign-in', async (request, reply) => {
+    requireOwnForm(context, request);
+    const { name, password } = parseInput(signInSchema, request.body, 'form');
+    try {
+      setCookie(context, reply, await signInOperator(context, { name, password, address: request.ip }));
+      return await reply.redirect(CONSOLE, 303);
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      const formToken = formTokenFor(context, cookieOf(request));
+      return sendFault(reply, error.wire, <SignInPage formToken={formToken} name={name} fault={error.message} />);
+    }
+  });
+}
+
+/** Everything registered here needs a session, and every post a form token. */
+function serveSignedIn(http: FastifyInstance, context: Context): void {
+  http.decorateRequest('operator', '');
+  http.addHook('preHandler', async (request, reply) => {
+    const operator = await operatorOf(context, cookieOf(request));
+    if (!operator) return reply.redirect(SIGN_IN, 303);
+    if (request.method === 'POST') requireOwnForm(context, request);
+    request.setDecorator('operator', operator);
+  });
+  http.post('/sign-out', async (request, reply) => {
+    await signOutOperator(context, cookieOf(request));
+    return reply.redirect(SIGN_IN, 303);
+  });
+  servePages(http, context);
+  serveActions(http, context);
+}
+
+export function serveOperator(api: Api, context: Context): void {
+  api.http.get('/help', (_request, reply) => sendPage(reply, <HelpPage />));
+
+  async function serveConsole(http: FastifyInstance): Promise<void> {
+    await http.register(cookie);
+    await http.register(formBody);
+    const fail = (reply: FastifyReply, error: WireError) =>
+      sendFault(reply, error, <FaultPage message={error.message} />);
+    http.setErrorHandler((error, request, reply) => fail(reply, toWireError(asRefusal(error, request), context.log)));
+    http.setNotFoundHandler((_request, reply) => fail(reply, new Refusal('not_found').wire));
+    serveSignIn(http, context);
+    await http.register(async (signedIn) => serveSignedIn(signedIn, context));
+  }
+  api.http.register(serveConsole, { prefix: CONSOLE });
+
+  api.onSweep(() => forgetLapsedSignIns(context));
+}
