@@ -2,6 +2,7 @@
 import { Command } from 'commander';
 import { version } from '../../package.json';
 import { addBackupCommands } from './commands/backups';
+import { addOperatorCommands } from './commands/operators';
 import { serve } from './commands/serve';
 import { SetupError } from './platform/errors';
 
@@ -20,6 +21,7 @@ const program = new Command('hereabouts')
   .addHelpText('after', SETTINGS_HELP)
   .showHelpAfterError()
   .action(serve);
+addOperatorCommands(program);
 addBackupCommands(program);
 
 try {

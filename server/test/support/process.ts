@@ -35,5 +35,5 @@ export function hereabouts(cwd: string, env: Record<string, string> = {}, ...arg
       void ended.then(() => reject(new Error(`The server did not start:\n${output}`)));
     });
 
-  return { ended, serving, stop, output: () => output };
+  return { ended, serving, stop, stdin: child.stdin, output: () => output };
 }

@@ -11,15 +11,7 @@ export const SignInPage = ({ formToken, name, fault }: { formToken: string; name
       <PostForm to="/sign-in" className="stack">
         <label>
           Name
-          <input
-            name="name"
-            value={name}
-            required
-            autoFocus={!name}
-            autoComplete="username"
-            autoCapitalize="none"
-            spellcheck={false}
-          />
+          <input name="name" value={name} required autoFocus={!name} autoComplete="username" autoCapitalize="none" />
         </label>
         <label>
           Password

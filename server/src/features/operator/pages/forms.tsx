@@ -50,7 +50,7 @@ export const SearchForm = ({ label, search }: { label: string; search: string })
   <form role="search" className="search">
     <label>
       {label}
-      <input type="search" name="search" value={search} autoCapitalize="none" autoComplete="off" spellcheck={false} />
+      <input type="search" name="search" value={search} autoCapitalize="none" autoComplete="off" />
     </label>
     <button>Search</button>
   </form>
