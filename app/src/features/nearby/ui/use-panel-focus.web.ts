@@ -26,7 +26,11 @@ export function usePanelFocus(subject: string, onClose: () => void) {
 
   useEffect(() => {
     if (!inView) return;
-    const onKey = ({ key, isComposing }: KeyboardEvent) => key === 'Escape' && !isComposing && close();
+    const onKey = ({ key, isComposing, target }: KeyboardEvent) => {
+      // In the panel's password field, Escape only puts the field away.
+      const inField = target instanceof HTMLInputElement && (panel.current as unknown as HTMLElement).contains(target);
+      if (key === 'Escape' && !isComposing && !inField) close();
+    };
     // Text fields keep their keys from bubbling.
     document.addEventListener('keydown', onKey, true);
     return () => document.removeEventListener('keydown', onKey, true);
