@@ -46,7 +46,7 @@ function Panel({ roomId, onClose }: Props) {
           </View>
         </>
       ) : (
-        <NoRoom query={preview.query} onLeave={onClose} />
+        <NoRoom preview={preview} onLeave={onClose} />
       )}
     </Card>
   );

@@ -74,7 +74,7 @@ function RoomPreview({ roomId }: { roomId: string }) {
           </ScrollView>
         </BesideMap>
       ) : (
-        <NoRoom query={preview.query} onLeave={() => stack.popTo('Tabs', { screen: 'Nearby' })} />
+        <NoRoom preview={preview} onLeave={() => stack.popTo('Tabs', { screen: 'Nearby' })} />
       )}
     </Screen>
   );

@@ -40,8 +40,9 @@ function subscribe(id: string): () => void {
     }),
     onServerEvent('member:removed', ({ roomId }) => roomId === id && apply({ myRole: null })),
     onServerEvent('nearby:changed', refetchUnlessJoined),
-    // A read pings when it must. To read again for that ping could go on for ever.
-    onPingReply(() => queryClient.isFetching({ queryKey }) === 0 && refetchUnlessJoined()),
+    // Only members get a room's lines, so one means a join on another device.
+    onServerEvent('system:line', ({ roomId }) => roomId === id && refetchUnlessJoined()),
+    onPingReply(refetchUnlessJoined),
     onConnected(refetchSoon),
   ];
   return () => {

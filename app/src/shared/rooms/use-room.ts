@@ -1,12 +1,25 @@
 import type { RoomDetail } from '@hereabouts/contract';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { call, queryClient, queryKeys } from '../api';
-import { withFreshPing } from '../position';
+import { call, failedWith, queryClient, queryKeys } from '../api';
+import { pingNow, withFreshPing } from '../position';
 import { followRoom } from './follow-room';
 
 const amongMyRooms = (id: string) =>
   queryClient.getQueryData<{ rooms: RoomDetail[] }>(queryKeys.myRooms)?.rooms.find((room) => room.id === id);
+
+async function readRoom(id: string): Promise<RoomDetail> {
+  const read = () => call('room', { params: { id } });
+  const state = queryClient.getQueryState(queryKeys.room(id));
+  const first = !state?.data && !state?.errorUpdateCount;
+  try {
+    return await withFreshPing(read);
+  } catch (error) {
+    // Just after launch the server may not know where you are, and then it hides every room that you are not in.
+    if (!first || !failedWith(error, 'not_found')) throw error;
+    return pingNow().then(read, () => Promise.reject(error));
+  }
+}
 
 /**
  * A room with your standing in it, kept live. Once the room is hidden from you, `error` is `not_found` and `data` is
@@ -16,7 +29,7 @@ export function useRoom(id: string) {
   useEffect(() => followRoom(id), [id]);
   return useQuery({
     queryKey: queryKeys.room(id),
-    queryFn: () => withFreshPing(() => call('room', { params: { id } })),
+    queryFn: () => readRoom(id),
     initialData: () => amongMyRooms(id),
     initialDataUpdatedAt: 0,
   });

@@ -30,6 +30,7 @@ test.each([
   ['locked', { locked: true, online: false }],
   ['offline', { online: false, inside: null }],
   ['noPosition', { inside: null }],
+  ['noPosition', { inside: null, refusal: 'not_found' }],
 ])('the reason given is the most lasting one: %s for %j', (obstacle, facts) => {
   expect(caseOf({ guestsAllowed: true }, facts)).toEqual({ kind: 'barred', obstacle });
 });

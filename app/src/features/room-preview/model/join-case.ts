@@ -28,7 +28,8 @@ function obstacleIn({ room, inside, online, locked, refusal }: JoinFacts): Obsta
   if (refusal === 'banned') return 'banned';
   if (room.state === 'closed' || refusal === 'closed') return 'closed';
   if (inside === false || refusal === 'outside') return 'outside';
-  if (refusal === 'not_found') return 'gone';
+  // Without a position the server hides every room, so that refusal says nothing about this one.
+  if (refusal === 'not_found') return inside === null ? 'noPosition' : 'gone';
   if (locked) return 'locked';
   if (!online) return 'offline';
   return inside === null ? 'noPosition' : null;

@@ -33,6 +33,7 @@ export function usePreview(roomId: string, openChat: () => void) {
   const [password, setPassword] = useState('');
   const [missing, setMissing] = useState(false);
   const [heardLock, setHeardLock] = useState<HeardLock | null>(null);
+  const [failedAt, setFailedAt] = useState(0);
   // Two presses can come before a render, and each would cost a try.
   const underWay = useRef(false);
 
@@ -42,6 +43,7 @@ export function usePreview(roomId: string, openChat: () => void) {
     onSettled: () => void (underWay.current = false),
     onError(error, { asGuest }) {
       haptics.error();
+      setFailedAt(Date.now());
       if (failedWith(error, 'locked')) {
         setHeardLock({ until: error.until, retryAfter: error.retryAfter, at: Date.now() });
         setAsking(null);
@@ -55,7 +57,7 @@ export function usePreview(roomId: string, openChat: () => void) {
   const lockSeconds = useCountdown(
     lockEnd({ lockedUntil: query.data?.lockedUntil ?? null, readAt: query.dataUpdatedAt }, heardLock),
   );
-  const joinRefusal = join.submittedAt >= query.dataUpdatedAt ? refusalIn(join.error) : null;
+  const joinRefusal = failedAt >= query.dataUpdatedAt ? refusalIn(join.error) : null;
   const readRefusal = query.isFetchedAfterMount ? refusalIn(query.error) : null;
   const joinCase =
     room &&
@@ -84,6 +86,7 @@ export function usePreview(roomId: string, openChat: () => void) {
 
   return {
     query,
+    returning,
     room,
     joinCase,
     lockSeconds,

@@ -33,7 +33,6 @@ export function CreatorRow({ room: { id, creator } }: { room: Room }) {
   const { t } = useTranslation();
   return (
     <Touchable
-      aria-label={t('roomPreview.openCreator', { name: creator.username })}
       onPress={() => openProfile({ userId: creator.id, roomId: id })}
       className="min-h-[44px] flex-row items-center gap-3 rounded-md"
     >

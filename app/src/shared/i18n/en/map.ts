@@ -4,7 +4,7 @@ export const map = {
   you: 'Your position',
   pin: 'Pin for {{name}}',
   pinOfSeveral: 'Pin for {{count}} rooms',
-  pinAmongOthers: 'Pin for {{name}} and {{count}} more',
+  pinAmongOthers: 'Pin for {{name}}, +{{count}} more',
   draftPin: 'The room’s centre',
   locate: 'Show my position',
   zoomIn: 'Zoom in',

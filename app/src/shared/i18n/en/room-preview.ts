@@ -3,7 +3,6 @@ export const roomPreview = {
   panel: 'Preview of {{name}}',
   close: 'Close preview',
   createdBy: 'Created this room',
-  openCreator: '{{name}}, who created this room',
   range: 'Range',
   members_one: 'Member',
   members_other: 'Members',

@@ -1,9 +1,10 @@
 import type { LatLng } from '@hereabouts/contract';
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import type { DrawingProps } from '../drawing';
 import { panned, placeAt, pointOf, zoomed, type Point } from '../model/camera';
+import { usePanGuard } from '../model/use-pan-guard';
 import { DOT_SIDE, MyDot } from '../ui/MyDot';
 import { DraftPin, PinButton, PIN_TIP } from '../ui/RoomPin';
 import { Ground } from './Ground';
@@ -15,7 +16,7 @@ export function SketchMap(props: DrawingProps) {
   const { viewport, still, me, pins, circle, draft, onCamera, onGround, onPin, onDrag, onDrop } = props;
   const camera = useGlide(props.camera, props.glide);
   const frame = useRef<View>(null);
-  const [panning, setPanning] = useState(false);
+  const { panning, start, end } = usePanGuard();
 
   const zoom = (factor: number, about: Point) => onCamera((held) => zoomed(held, factor, about, viewport));
   // A draft's map sits in a form, where the wheel must scroll.
@@ -35,10 +36,9 @@ export function SketchMap(props: DrawingProps) {
     .enabled(!still)
     .minDistance(6)
     .averageTouches(true)
-    .onStart(() => setPanning(true))
+    .onStart(start)
     .onChange(({ changeX, changeY }) => onCamera((held) => panned(held, { x: changeX, y: changeY })))
-    // A browser ends a drag that began on a pin with a click on it, which must still find the map panning.
-    .onFinalize(() => void setTimeout(() => setPanning(false)));
+    .onFinalize(end);
   const pinch = Gesture.Pinch()
     .withTestId('map-pinch')
     .runOnJS(true)

@@ -15,7 +15,6 @@ export const PIN_TIP = { x: PIN.side / 2, y: PIN.side };
 const HEAD = { x: PIN.side / 2, y: 22, radius: 15, halo: 19 };
 /** The head, and a tail down to the tip. */
 const OUTLINE = `M22 43L16.4 35.9A${HEAD.radius} ${HEAD.radius} 0 1 1 27.6 35.9Z`;
-const MOST_COUNTED = 99;
 
 function PinShape(props: { fill: string; stroke: string; halo: boolean; children: ReactNode }) {
   const { colors } = useTheme();
@@ -46,15 +45,10 @@ export function RoomPin({ pin: { lead, rooms, selected, named } }: { pin: Pin })
       >
         {counted ? (
           <Text allowFontScaling={false} style={[styles.count, { color: colors.actionText }]}>
-            {rooms.length > MOST_COUNTED ? `${MOST_COUNTED}+` : rooms.length}
+            {rooms.length}
           </Text>
         ) : (
           <Icon name={roomIcon(lead)} size={16} color="onAction" />
-        )}
-        {selected && rooms.length > 1 && (
-          <Text allowFontScaling={false} style={[styles.others, { color: colors.page, backgroundColor: colors.text }]}>
-            +{Math.min(MOST_COUNTED, rooms.length - 1)}
-          </Text>
         )}
       </PinShape>
       {named && (
@@ -67,6 +61,11 @@ export function RoomPin({ pin: { lead, rooms, selected, named } }: { pin: Pin })
           ]}
         >
           {lead.name}
+        </Text>
+      )}
+      {selected && rooms.length > 1 && (
+        <Text allowFontScaling={false} style={[styles.others, { color: colors.page, backgroundColor: colors.text }]}>
+          +{rooms.length - 1}
         </Text>
       )}
     </View>
@@ -127,7 +126,8 @@ const styles = StyleSheet.create({
   others: {
     position: 'absolute',
     top: 0,
-    right: 0,
+    right: '50%',
+    marginRight: -PIN.side / 2,
     paddingHorizontal: 4,
     borderRadius: 8,
     overflow: 'hidden',

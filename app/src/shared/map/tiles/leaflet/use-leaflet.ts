@@ -3,6 +3,7 @@ import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react'
 import type { TileDrawingProps } from '../../drawing';
 import { SCALE } from '../../model/camera';
 import { cameraAtZoom, TILE, zoomOf } from '../../model/tile-view';
+import { usePanGuard } from '../../model/use-pan-guard';
 
 /** Makes a Leaflet map in the element given to `attach`, and keeps it and the camera in step both ways. */
 export function useLeaflet(props: TileDrawingProps) {
@@ -52,12 +53,17 @@ export function useLeaflet(props: TileDrawingProps) {
     return () => void tiles.remove();
   }, [map, tilesUrl]);
 
+  const { panning, start, end } = usePanGuard();
+  const startPan = useEffectEvent(start);
+  const endPan = useEffectEvent(end);
   const press = useEffectEvent(onGround);
   const report = useEffectEvent(onCamera);
   useEffect(() => {
     if (!map) return;
     const handlers: LeafletEventHandlerFnMap = {
       click: ({ latlng }) => press(latlng.wrap()),
+      dragstart: () => startPan(),
+      dragend: () => endPan(),
       moveend: () => {
         const moved = cameraAtZoom(map.getCenter(), map.getZoom());
         if (!steering.current) report(() => moved);
@@ -76,5 +82,5 @@ export function useLeaflet(props: TileDrawingProps) {
     steering.current = false;
   }, [map, lat, lng, zoom, viewport.width, viewport.height]);
 
-  return { attach, map };
+  return { attach, map, panning };
 }
