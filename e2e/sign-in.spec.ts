@@ -128,3 +128,14 @@ test('three wrong codes start a 60-second countdown, after which a resent code w
   await code.fill(TEST_CODE);
   await expect(page.getByLabel('Username')).toBeVisible();
 });
+
+test('in the room that a keyboard leaves, each field and its button stay in view', async ({ openApp }) => {
+  const page = await openApp(null);
+  await page.getByTestId('phone-input').focus();
+  await page.setViewportSize({ width: 320, height: 340 });
+  await expect(page.getByTestId('phone-input')).toBeInViewport({ ratio: 1 });
+  await expect(button(page, 'Send code')).toBeInViewport({ ratio: 1 });
+  await askForCode(page, newPhone());
+  await expect(page.getByTestId('code-input')).toBeInViewport({ ratio: 1 });
+  await expect(button(page, 'Verify')).toBeInViewport({ ratio: 1 });
+});

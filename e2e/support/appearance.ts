@@ -48,6 +48,8 @@ export async function expectAccessible(page: Page) {
 /** Writes the page as it stands to screenshots/<name>.<size>.<theme>.png, resizing and re-theming it in place. */
 export async function shoot(page: Page, name: string, sizes = Object.keys(SIZES) as Size[]) {
   const original = page.viewportSize();
+  // Left where it last clicked, the pointer would hover over something else at each size.
+  await page.mouse.move(0, 0);
   for (const size of sizes) {
     await page.setViewportSize(SIZES[size]);
     for (const theme of THEMES) {

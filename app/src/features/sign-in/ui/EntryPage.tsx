@@ -12,7 +12,8 @@ export function EntryPage({ hero, children }: PropsWithChildren<{ hero?: ReactNo
   const { compact, wide } = useLayout();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const scroller = useRef<ScrollView>(null);
-  const height = useRef(0);
+  // Where room is short, as under the keyboard, the hero gives way so that the field and its button stay in view.
+  const showCard = () => hero && scroller.current?.scrollToEnd({ animated: false });
 
   return (
     <KeyboardAvoidingView behavior="padding" className="flex-1">
@@ -31,11 +32,8 @@ export function EntryPage({ hero, children }: PropsWithChildren<{ hero?: ReactNo
           paddingLeft: left,
           paddingRight: right,
         }}
-        onLayout={({ nativeEvent: { layout } }) => {
-          // When the keyboard takes room, the hero gives way, so that the field and its button stay in view.
-          if (hero && layout.height < height.current) scroller.current?.scrollToEnd({ animated: false });
-          height.current = layout.height;
-        }}
+        onLayout={showCard}
+        onContentSizeChange={showCard}
       >
         <View className={clsx('grow items-center justify-center p-4', wide ? 'flex-row gap-20' : 'gap-8')}>
           {hero && <View className={clsx('max-w-[380px] shrink justify-center', compact && 'grow pt-6')}>{hero}</View>}
