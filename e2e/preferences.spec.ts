@@ -69,6 +69,20 @@ test('with new messages on, a message rings the bell, and its entry shows markup
   await expect.poll(async () => (await reader.call('inbox')).unread).toBe(0);
 });
 
+test("an achievement's entry opens that achievement, and the rest can be marked read", async ({ server, openApp }) => {
+  const { at, reader, writer, room } = await twoInARoom(server);
+  await reader.send(room, 'Hello');
+  const page = await openApp(writer, { at, path: 'inbox' });
+  await page.getByText('You earned First Room').click();
+  await expect(page.getByRole('dialog', { name: 'First Room' })).toBeVisible();
+  await page.keyboard.press('Escape');
+
+  await page.getByRole('button', { name: /Inbox, \d+ unread/ }).click();
+  await button(page, 'Mark all read').click();
+  await button(page, 'Back').click();
+  await expect(button(page, 'Inbox')).toBeVisible();
+});
+
 test('a toggle works from the keyboard, and goes back with the reason when it cannot be saved', async ({
   server,
   openApp,

@@ -149,11 +149,12 @@ test('with no map key the app contacts only its server, and its first load is wi
   expect(new Set(hosts)).toEqual(new Set([new URL(server.url).host]));
 });
 
+const STORED_V1 = readFileSync(new URL('fixtures/stored-state-v1.json', import.meta.url), 'utf8');
+
 test('state stored by version 1 opens, even with no answer from the server', async ({ openApp }) => {
-  const stored = JSON.parse(readFileSync(new URL('fixtures/stored-state-v1.json', import.meta.url), 'utf8'));
   const page = await openApp(null, {
-    stored,
-    path: 'settings',
+    stored: JSON.parse(STORED_V1),
+    at: { lat: 51.47, lng: -0.45 },
     async prepare(fresh) {
       await fresh.route(
         ({ pathname }) => !pathname.startsWith('/app/'),
@@ -162,8 +163,22 @@ test('state stored by version 1 opens, even with no answer from the server', asy
       await fresh.routeWebSocket(/socket\.io/, (socket) => socket.close());
     },
   });
+  await expect(page.getByTestId('room-row')).toContainText('Gate 12');
+  await button(page, 'Settings').click();
   await expect(page.getByText('marla', { exact: true })).toBeVisible();
   await expect(page.getByRole('radio', { name: 'Dark' })).toBeChecked();
   await expect(page.getByRole('radio', { name: 'Strict' })).toBeChecked();
   await expect(page.getByText('You are offline').last()).toBeVisible();
+});
+
+test('a draft and an unsent message stored by version 1 are still there', async ({ server, openApp }) => {
+  const at = newPlace();
+  const person = await server.signUp({ at });
+  const room = await person.createRoom();
+  const entries = Object.entries(JSON.parse(STORED_V1.replaceAll('00000000-0000-4000-8000-0000000000a1', room.id)));
+  const stored = Object.fromEntries(entries.filter(([key]) => /outbox|draft/.test(key)));
+  const page = await openApp(person, { at, stored, path: `rooms/${room.id}/chat` });
+  await expect(page.getByText('Still at the gate')).toBeVisible();
+  await expect(page.getByText('Not sent — retry')).toBeVisible();
+  await expect(page.getByRole('textbox')).toHaveValue('Half a thought');
 });

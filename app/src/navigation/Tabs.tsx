@@ -1,21 +1,20 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ComponentType } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { NearbyScreen } from '@/features/nearby/NearbyScreen';
+import { AchievementsScreen } from '@/features/rewards/AchievementsScreen';
+import { LeaderboardScreen } from '@/features/rewards/LeaderboardScreen';
 import { useTranslation } from '@/shared/i18n';
 import type { TabParams } from '@/shared/routes';
 import { fontFamily, useTheme } from '@/shared/theme';
-import { FaultBoundary, haptics, Icon, Screen, TabHeader, useLayout } from '@/shared/ui';
-import * as tabScreens from './tab-screens';
+import { FaultBoundary, haptics, Icon, useLayout } from '@/shared/ui';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
 const TABS = [
-  { name: 'Nearby', icon: 'location' },
-  { name: 'Achievements', icon: 'ribbon' },
-  { name: 'Leaderboard', icon: 'podium' },
+  { name: 'Nearby', icon: 'location', component: NearbyScreen },
+  { name: 'Achievements', icon: 'ribbon', component: AchievementsScreen },
+  { name: 'Leaderboard', icon: 'podium', component: LeaderboardScreen },
 ] as const;
-
-const screens = tabScreens as Partial<Record<keyof TabParams, ComponentType>>;
 
 export function Tabs() {
   const { t } = useTranslation();
@@ -39,11 +38,11 @@ export function Tabs() {
         tabBarStyle: wide ? undefined : { height: 56 + insets.bottom },
       }}
     >
-      {TABS.map(({ name, icon }) => (
+      {TABS.map(({ name, icon, component }) => (
         <Tab.Screen
           key={name}
           name={name}
-          component={screens[name] ?? Unregistered}
+          component={component}
           options={{
             title: t(`common.tabs.${name}`),
             tabBarIcon: ({ focused }) => (
@@ -55,5 +54,3 @@ export function Tabs() {
     </Tab.Navigator>
   );
 }
-
-const Unregistered = () => <Screen header={<TabHeader />} />;

@@ -1,10 +1,5 @@
 // Each export is a component with no props that stays mounted while an active account is signed in.
-
 export { PositionTracking } from '@/shared/position';
-
-// join: rooms
-
 export { DeliveryHost } from '@/features/chat/DeliveryHost';
 export { ProfileSheet } from '@/features/people';
-
 export { InboxUpdates } from '@/features/inbox/api/InboxUpdates';
