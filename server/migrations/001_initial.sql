@@ -91,7 +91,7 @@ create table rooms (
   created_at timestamptz not null,
   check ((closed_at is null) = (close_reason is null))
 ) with (fillfactor = 85);
-create index rooms_reach on rooms using gist (reach) where closed_at is null;
+create index rooms_reach on rooms using gist (reach) where reach is not null;
 create index rooms_check on rooms (check_at) where check_at is not null;
 create index rooms_creator on rooms (creator_id, closed_at);
 

@@ -1,9 +1,10 @@
 import { sql } from 'kysely';
 import type { Transaction } from '../../platform/context';
 
-/** SQL for whether a ban or a block stands against a user. */
+/** SQL for whether a ban or a block stands against a user. The offset keeps the planner from hashing them all. */
 export const barsAgainst = (userId: unknown) =>
-  sql<boolean>`(exists (select from bans where user_id = ${userId}) or exists (select from blocks where blocked_id = ${userId}))`;
+  sql<boolean>`(exists (select from bans where user_id = ${userId} offset 0)
+    or exists (select from blocks where blocked_id = ${userId} offset 0))`;
 
 /** Puts the bans and blocks against a deleted account on the new one of the same number. The old blocks go on hiding its messages. */
 export async function carryOverBars({ db }: Transaction, formerId: string, userId: string): Promise<void> {

@@ -26,21 +26,16 @@ const FIGURES = {
   roomsCreated: 'int',
   messagesSent: 'int',
   roomsExplored: 'int',
-  cityRoomIds: 'uuid[]',
   bestWeek: 'int',
   activeDays: 'int',
   bestStreak: 'int',
   achievements: 'int',
-} as const satisfies Record<Exclude<keyof Score, 'userId'>, string>;
+} as const satisfies Record<Exclude<keyof Score, 'userId' | 'cityRoomIds'>, string>;
 
 const events = batchOf('event', { userId: 'uuid', kind: 'text', roomId: 'uuid', points: 'int' });
-const totals = batchOf('total', { userId: 'uuid', ...FIGURES });
+const totals = batchOf('total', { userId: 'uuid', lastEvent: 'int', cityRoomIds: 'text', ...FIGURES });
 const figuresOf = (prefix: string) =>
-  sql.raw(
-    Object.keys(FIGURES)
-      .map((name) => prefix + snakeCase(name))
-      .join(', '),
-  );
+  sql.raw([...Object.keys(FIGURES), 'cityRoomIds'].map((name) => prefix + snakeCase(name)).join(', '));
 const [COLUMNS, NEW_VALUES] = [figuresOf(''), figuresOf('excluded.')];
 
 async function loadEarners({ db }: Transaction, deeds: Deed[]): Promise<Map<string, Earner>> {
@@ -55,16 +50,22 @@ async function loadEarners({ db }: Transaction, deeds: Deed[]): Promise<Map<stri
 
 /** One statement: the events, the new totals, and the moves on the leaderboards from the old totals to the new. */
 async function store({ db }: Transaction, paid: PointEvent[], scores: Score[], now: Date): Promise<void> {
+  const lastEventOf = new Map(paid.map(({ userId }, index) => [userId, index + 1]));
+  const rows = scores.map((score) => ({
+    ...score,
+    lastEvent: lastEventOf.get(score.userId),
+    cityRoomIds: `{${score.cityRoomIds.join()}}`,
+  }));
   await sql`
     with logged as (
       insert into point_events (user_id, kind, room_id, points, created_at)
       select user_id, kind, room_id, points, ${now} from ${events(paid)} order by place
-      returning id, user_id),
+      returning id),
     before as (select * from scores where user_id = ${anyId(scores.map((score) => score.userId))}),
     after as (
       insert into scores (user_id, ${COLUMNS}, all_key, week_key)
-      select user_id, ${COLUMNS}, rank_key(points, last_id), rank_key(weekly_points, last_id)
-      from ${totals(scores)} join (select user_id, max(id) as last_id from logged group by user_id) latest using (user_id)
+      select user_id, ${COLUMNS}::uuid[], rank_key(points, last_id), rank_key(weekly_points, last_id)
+      from ${totals(rows)}, lateral (select (array(select id from logged order by id))[last_event] as last_id) latest
       on conflict (user_id) do update
       set (${COLUMNS}, all_key, week_key) = (${NEW_VALUES}, excluded.all_key, excluded.week_key)
       returning *)

@@ -19,7 +19,7 @@ async function candidatesAt({ db }: Context, userId: string, { lat, lng }: Fix):
       r.id in (select room_id from bans where user_id = ${userId}) as banned,
       creator_id in ${blockedWith(userId)} as blocked
     from unnest(${[lng, acrossMeridian(lng)]}::float8[]) as probe (lng)
-    join rooms r on closed_at is null and reach @> box(point(probe.lng, ${lat}))
+    join rooms r on reach @> box(point(probe.lng, ${lat}))
     join users creator on creator.id = creator_id`.execute(db);
   // Only a box that spans every longitude can match twice.
   return Math.abs(lng) === 180 ? [...new Map(rows.map((row) => [row.id, row])).values()] : rows;

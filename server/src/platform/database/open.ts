@@ -26,7 +26,7 @@ async function openEmbedded(dataDir: string | null, log: Logger): Promise<Databa
     embedded: true,
     patiently: (work) => work(db),
     async tidy() {
-      await sql`vacuum`.execute(db);
+      await sql`vacuum analyze`.execute(db);
       await sql`checkpoint`.execute(db);
     },
     async close() {

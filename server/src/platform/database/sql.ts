@@ -3,7 +3,7 @@ import { sql, type RawBuilder } from 'kysely';
 /** The right side of `=` for a list of ids. Unlike `in`, it keeps a statement's text the same for every list. */
 export const anyId = (ids: Iterable<string>) => sql<string>`any(${[...ids]}::uuid[])`;
 
-type SqlType = 'uuid' | 'uuid[]' | 'text' | 'int' | 'float8' | 'boolean' | 'timestamptz' | 'jsonb';
+type SqlType = 'uuid' | 'text' | 'int' | 'float8' | 'boolean' | 'timestamptz' | 'jsonb';
 
 export const snakeCase = (name: string) => name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 
@@ -13,16 +13,12 @@ export const snakeCase = (name: string) => name.replace(/[A-Z]/g, (letter) => `_
  */
 export function batchOf<Column extends string>(alias: string, columns: Record<Column, SqlType>) {
   const names = Object.keys(columns) as Column[];
-  const types = names.map((name) => `"${name}" ${columns[name]}`);
-  const tail = sql.raw(
-    `as (${types.join(', ')})) with ordinality as ${alias} (${names.map(snakeCase).join(', ')}, place)`,
-  );
+  const tail = sql.raw(`as ${alias} (${names.map(snakeCase).join(', ')}, place)`);
+  const types = names.map((name) => [name, sql.raw(`${columns[name]}[]`)] as const);
   return (items: readonly Partial<Record<Column, unknown>>[]): RawBuilder<unknown> => {
-    const rows = items.map((item) => {
-      const row: Partial<Record<Column, unknown>> = {};
-      for (const name of names) row[name] = item[name];
-      return row;
-    });
-    return sql`rows from (json_to_recordset(${JSON.stringify(rows)}) ${tail}`;
+    // One array a column, which PostgreSQL reads several times faster than JSON.
+    const arrays = types.map(([name, type]) => sql`${items.map((item) => item[name])}::${type}`);
+    // The limit drops nothing. It has the planner expect one row, and so look each up by key in a table of any size.
+    return sql`(select * from unnest(${sql.join(arrays)}) with ordinality limit ${items.length}) ${tail}`;
   };
 }
