@@ -1,31 +1,6 @@
 import { MINUTE } from '@hereabouts/contract';
-import { expect, expectAccessible, moveTo, north, settle, type Page } from './support';
-import {
-  bubbles,
-  button,
-  composer,
-  fillHistory,
-  fillMembers,
-  openRoomInfo,
-  say,
-  storedTexts,
-  test,
-} from './support/chat';
-
-const line = (page: Page, number: number) => bubbles(page).filter({ hasText: new RegExp(`^line ${number}(\\s|$)`) });
-
-async function scrollBy(page: Page, distance: number) {
-  await page.getByTestId('message-list').evaluate((list, by) => void (list.scrollTop += by), distance);
-  await settle(page);
-}
-
-/** The text and position of the bubble nearest the middle of the list. */
-const middleBubble = (page: Page) =>
-  bubbles(page).evaluateAll((all) => {
-    const boxes = all.map((bubble) => ({ text: bubble.textContent, top: bubble.getBoundingClientRect().top }));
-    const [{ text, top }] = boxes.sort((a, b) => Math.abs(a.top - 400) - Math.abs(b.top - 400));
-    return { text, top: Math.round(top) };
-  });
+import { expect, expectAccessible, moveTo, north } from './support';
+import { bubbles, button, composer, fillMembers, openRoomInfo, say, storedTexts, test } from './support/chat';
 
 test('two people talk live, and markup stays text', async ({ scene }) => {
   const [one, two] = [await scene.openChat(scene.creator), await scene.openChat(scene.member)];
@@ -64,20 +39,6 @@ test('the counter and the server agree on 1,000 emoji, and one more is kept but 
   await expect.poll(() => storedTexts(scene.creator, scene.room)).toEqual(['🎪'.repeat(1000)]);
 });
 
-test('when a keyboard takes half the window, the composer, its button and the last message stay in view', async ({
-  server,
-  scene,
-}) => {
-  await fillHistory(server, scene.room, scene.creator, 60);
-  const page = await scene.openChat(scene.member);
-  await expect(line(page, 60)).toBeInViewport({ ratio: 1 });
-  await composer(page).fill('a long draft\n'.repeat(12));
-  await page.setViewportSize({ width: 390, height: 420 });
-  for (const part of [composer(page), button(page, 'Send'), line(page, 60)])
-    await expect(part).toBeInViewport({ ratio: 1 });
-  expect((await composer(page).boundingBox()).height).toBe(100);
-});
-
 test('a draft outlasts a reload and a change of layout', async ({ scene }) => {
   const page = await scene.openChat(scene.member);
   await composer(page).fill('half a thought');
@@ -87,61 +48,6 @@ test('a draft outlasts a reload and a change of layout', async ({ scene }) => {
   await expect(page.getByRole('complementary', { name: 'Room info' })).toContainText(scene.creator.username);
   await expect(composer(page)).toHaveValue('half a thought');
   await expectAccessible(page);
-});
-
-test('reading 40 rows back, the same row stays put while 5 messages arrive, and a pill leads to them', async ({
-  server,
-  scene,
-}) => {
-  await fillHistory(server, scene.room, scene.creator, 200);
-  const page = await scene.openChat(scene.member);
-  await expect(line(page, 200)).toBeInViewport();
-  for (let step = 0; step < 5; step++) await scrollBy(page, -440);
-  const place = await middleBubble(page);
-  expect(parseInt(place.text.slice(5))).toBeLessThanOrEqual(160);
-
-  for (let number = 1; number <= 5; number++) await scene.creator.send(scene.room, `news ${number}`);
-  await expect(button(page, '5 new messages')).toBeVisible();
-  expect(await middleBubble(page)).toEqual(place);
-  await button(page, '5 new messages').click();
-  await expect(page.getByText('news 5')).toBeInViewport();
-  await expect(button(page, /new messages|Latest/)).toBeHidden();
-});
-
-test('an older page arrives without moving what is being read, back to the first message', async ({
-  server,
-  scene,
-}) => {
-  await fillHistory(server, scene.room, scene.creator, 120);
-  const page = await scene.openChat(scene.member);
-  await expect(line(page, 120)).toBeInViewport();
-  let release;
-  const held = new Promise((resolve) => (release = resolve));
-  await page.route(/messages\?before=/, (route) => held.then(() => route.continue()));
-  for (let step = 0; step < 7; step++) await scrollBy(page, -440);
-  await expect(button(page, 'Earlier messages')).toHaveAttribute('aria-busy', 'true');
-  const place = await middleBubble(page);
-
-  release();
-  await expect(button(page, 'Earlier messages')).toBeHidden();
-  await settle(page);
-  expect(await middleBubble(page)).toEqual(place);
-
-  await expect(async () => {
-    await scrollBy(page, -600);
-    await expect(page.getByText(/^(Today|Yesterday)$/).first()).toBeInViewport({ timeout: 1 });
-  }).toPass({ intervals: [0] });
-  await say(page, 'Read it all');
-  await expect(page.getByText('Read it all')).toBeInViewport();
-});
-
-test('a list at its end follows a burst of tall messages', async ({ server, scene }) => {
-  await fillHistory(server, scene.room, scene.creator, 30);
-  const page = await scene.openChat(scene.member);
-  await expect(line(page, 30)).toBeInViewport();
-  await Promise.all(Array.from({ length: 8 }, () => scene.creator.send(scene.room, 'tall\n'.repeat(12))));
-  await scene.creator.send(scene.room, 'the end');
-  await expect(page.getByText('the end')).toBeInViewport({ ratio: 1 });
 });
 
 test('joins collapse into one line, and the header counts them', async ({ server, scene }) => {
@@ -168,7 +74,7 @@ test('outside, the composer is off; after 15 minutes reading pauses; a step back
   server.clock.advance(16 * MINUTE);
   await creator.ping();
   await creator.send(room, 'Said in your absence');
-  await expect(page.getByText('There are newer messages')).toBeVisible();
+  await expect(page.getByText('Newer messages will show')).toBeVisible();
   await expect(bubbles(page)).toHaveText(['Still heard']);
 
   await moveTo(page, at);

@@ -161,6 +161,20 @@ test('a new password binds later joins only', async ({ server, scene: { creator,
   expect((await member.send(room, 'Still here')).body).toBe('Still here');
 });
 
+test('when a keyboard takes half the window, the password field is in view and Save can be reached', async ({
+  scene,
+}) => {
+  const page = await scene.openChat(scene.creator);
+  await openRoomInfo(page);
+  await button(page, 'Password and guests').click();
+  await page.getByRole('radio', { name: 'With a password' }).click();
+  await page.getByLabel('Password', { exact: true }).fill('sesame');
+  await page.setViewportSize({ width: 390, height: 420 });
+  await expect(page.getByLabel('Password', { exact: true })).toBeInViewport({ ratio: 1 });
+  await button(page, 'Save').click();
+  await expect.poll(async () => (await scene.member.room(scene.room)).hasPassword).toBe(true);
+});
+
 test('a guest can become a member from Room info, and a member can leave', async ({ scene }) => {
   const guest = await scene.newMember({ asGuest: true });
   const page = await scene.openChat(guest);

@@ -134,7 +134,7 @@ test('chat: empty, loading, read back, without location, paused and closed', asy
   server.clock.advance(16 * MINUTE);
   await creator.ping();
   await creator.send(room, 'That is all for tonight');
-  await page.getByText('There are newer messages').waitFor();
+  await page.getByText('Newer messages will show').waitFor();
   await shoot(page, 'chat-paused', ['phone']);
   await creator.call('closeRoom', { params: { id: room.id } });
   await page.getByText('That is all for tonight').waitFor();

@@ -66,7 +66,7 @@ export function MemberSheet({ roomId, entry: { user, role, mutedUntil }, onClose
               <Button key={minutes} variant="secondary" className="flex-1" {...mute(minutes)} />
             ))}
           </View>
-          {muted && <Button icon="volume-high-outline" {...undo('unmute')} />}
+          {muted && <Button variant="secondary" icon="volume-high-outline" {...undo('unmute')} />}
           <View className="mt-1 flex-row gap-2 border-t border-border pt-4">
             <Button variant="secondary" icon="exit-outline" className="flex-1" {...putOut('remove')} />
             <Button variant="danger" icon="ban-outline" className="flex-1" {...putOut('ban')} />

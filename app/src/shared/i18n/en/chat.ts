@@ -30,7 +30,7 @@ export const chat = {
   emptyLine: 'Say hello to the people here.',
   membersOnly: 'Only members can read this room',
   unreadable: 'Step back inside to read this room',
-  paused: 'There are newer messages to read back inside.',
+  paused: 'Newer messages will show when you are back inside.',
   silence: {
     outside: 'You are outside this room’s boundary',
     noLocation: 'Sending needs your location',

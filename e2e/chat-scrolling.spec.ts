@@ -1,0 +1,142 @@
+import { expect, settle, type Page } from './support';
+import { bubbles, button, composer, fillHistory, openRoomInfo, say, socketLink, test } from './support/chat';
+
+const line = (page: Page, number: number) => bubbles(page).filter({ hasText: new RegExp(`^line ${number}(\\s|$)`) });
+
+async function scrollBy(page: Page, distance: number) {
+  await page.getByTestId('message-list').evaluate((list, by) => void (list.scrollTop += by), distance);
+  await settle(page);
+}
+
+/** The text and position of the bubble nearest the middle of the list. */
+const middleBubble = (page: Page) =>
+  bubbles(page).evaluateAll((all) => {
+    const boxes = all.map((bubble) => ({ text: bubble.textContent, top: bubble.getBoundingClientRect().top }));
+    const [{ text, top }] = boxes.sort((a, b) => Math.abs(a.top - 400) - Math.abs(b.top - 400));
+    return { text, top: Math.round(top) };
+  });
+
+test('when a keyboard takes half the window, the composer, its button and the last message stay in view', async ({
+  server,
+  scene,
+}) => {
+  await fillHistory(server, scene.room, scene.creator, 60);
+  const page = await scene.openChat(scene.member);
+  await expect(line(page, 60)).toBeInViewport({ ratio: 1 });
+  await composer(page).fill('a long draft\n'.repeat(12));
+  await page.setViewportSize({ width: 390, height: 420 });
+  for (const part of [composer(page), button(page, 'Send'), line(page, 60)])
+    await expect(part).toBeInViewport({ ratio: 1 });
+  expect((await composer(page).boundingBox()).height).toBe(100);
+});
+
+test('reading 40 rows back, the same row stays put while 5 messages arrive, and a pill leads to them', async ({
+  server,
+  scene,
+}) => {
+  await fillHistory(server, scene.room, scene.creator, 200);
+  const page = await scene.openChat(scene.member);
+  await expect(line(page, 200)).toBeInViewport();
+  for (let step = 0; step < 5; step++) await scrollBy(page, -440);
+  const place = await middleBubble(page);
+  expect(parseInt(place.text.slice(5))).toBeLessThanOrEqual(160);
+
+  for (let number = 1; number <= 5; number++) await scene.creator.send(scene.room, `news ${number}`);
+  await expect(button(page, '5 new messages')).toBeVisible();
+  expect(await middleBubble(page)).toEqual(place);
+  await button(page, '5 new messages').click();
+  await expect(page.getByText('news 5')).toBeInViewport();
+  await expect(button(page, /new messages|Latest/)).toBeHidden();
+});
+
+test('an older page arrives without moving what is being read, back to the first message', async ({
+  server,
+  scene,
+}) => {
+  await fillHistory(server, scene.room, scene.creator, 120);
+  const page = await scene.openChat(scene.member);
+  await expect(line(page, 120)).toBeInViewport();
+  let release;
+  const held = new Promise((resolve) => (release = resolve));
+  await page.route(/messages\?before=/, (route) => held.then(() => route.continue()));
+  for (let step = 0; step < 7; step++) await scrollBy(page, -440);
+  await expect(button(page, 'Earlier messages')).toHaveAttribute('aria-busy', 'true');
+  const place = await middleBubble(page);
+
+  release();
+  await expect(button(page, 'Earlier messages')).toBeHidden();
+  await settle(page);
+  expect(await middleBubble(page)).toEqual(place);
+
+  await expect(async () => {
+    await scrollBy(page, -600);
+    await expect(page.getByText(/^(Today|Yesterday)$/).first()).toBeInViewport({ timeout: 1 });
+  }).toPass({ intervals: [0] });
+  await say(page, 'Read it all');
+  await expect(page.getByText('Read it all')).toBeInViewport();
+});
+
+test('a list at its end follows a burst of tall messages', async ({ server, scene }) => {
+  await fillHistory(server, scene.room, scene.creator, 30);
+  const page = await scene.openChat(scene.member);
+  await expect(line(page, 30)).toBeInViewport();
+  await Promise.all(Array.from({ length: 8 }, () => scene.creator.send(scene.room, 'tall\n'.repeat(12))));
+  await scene.creator.send(scene.room, 'the end');
+  await expect(page.getByText('the end')).toBeInViewport({ ratio: 1 });
+});
+
+test('the reading place outlasts a visit to Room info and a reconnect', async ({ server, scene }) => {
+  await fillHistory(server, scene.room, scene.creator, 200);
+  const link = socketLink();
+  const page = await scene.openChat(scene.member, { prepare: link.prepare });
+  await expect(line(page, 200)).toBeInViewport();
+  for (let step = 0; step < 3; step++) await scrollBy(page, -440);
+  const place = await middleBubble(page);
+
+  await openRoomInfo(page);
+  await page.getByTestId('member-row').first().waitFor();
+  await link.cut();
+  await scene.creator.send(scene.room, 'Meanwhile');
+  link.up = true;
+  await button(page, 'Back').click();
+  await expect(button(page, '1 new message')).toBeVisible();
+  await expect(page.getByText('You are offline')).toBeHidden();
+  await settle(page);
+  expect(await middleBubble(page)).toEqual(place);
+});
+
+test('a chat left open follows a thousand messages, and after a long absence reads only the end', async ({
+  server,
+  scene,
+}) => {
+  const { creator, room } = scene;
+  const link = socketLink();
+  const page = await scene.openChat(scene.member, { prepare: link.prepare });
+  for (const round of [1, 2, 3]) {
+    await fillHistory(server, room, creator, 350);
+    await creator.send(room, `round ${round}`);
+    await expect(page.getByText(`round ${round}`)).toBeInViewport({ ratio: 1 });
+  }
+
+  await link.cut();
+  await fillHistory(server, room, creator, 20_000);
+  const reads = [];
+  page.on('request', (request) => request.url().includes('/messages') && reads.push(request.url()));
+  link.up = true;
+  await expect(line(page, 20_000)).toBeInViewport({ ratio: 1 });
+  expect(reads.length).toBeLessThan(15);
+});
+
+test('on a small phone, a word of 1,000 letters stays inside the window', async ({ scene }) => {
+  const page = await scene.openChat(scene.member);
+  await page.setViewportSize({ width: 320, height: 568 });
+  await scene.creator.send(scene.room, 'W'.repeat(1000));
+  await say(page, 'M'.repeat(1000));
+  await expect(bubbles(page)).toHaveCount(2);
+  await settle(page);
+  for (const bubble of await bubbles(page).all()) {
+    const { x, width } = await bubble.boundingBox();
+    expect([x > 0, x + width < 320]).toEqual([true, true]);
+    expect(await bubble.evaluate((text) => text.scrollWidth <= text.clientWidth)).toBe(true);
+  }
+});
