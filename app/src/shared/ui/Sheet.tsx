@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { MOTION } from '@hereabouts/contract';
-import type { PropsWithChildren } from 'react';
+import { useState, type PropsWithChildren } from 'react';
 import { KeyboardAvoidingView, Modal, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -30,7 +30,9 @@ export function Sheet({ open, onClose, title, hideTitle = false, children }: She
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const [space, setSpace] = useState<number>();
   if (!open) return null;
+  const topInset = insets.top + 24;
 
   return (
     <Modal
@@ -49,7 +51,11 @@ export function Sheet({ open, onClose, title, hideTitle = false, children }: She
             onStartShouldSetResponder={() => true}
             onResponderRelease={onClose}
           />
-          <View className="w-full max-w-form flex-1 self-center" style={{ pointerEvents: 'box-none' }}>
+          <View
+            className="w-full max-w-form flex-1 self-center"
+            style={{ pointerEvents: 'box-none' }}
+            onLayout={({ nativeEvent }) => setSpace(nativeEvent.layout.height)}
+          >
             <BottomSheet
               accessible={false}
               accessibilityRole={null}
@@ -60,7 +66,9 @@ export function Sheet({ open, onClose, title, hideTitle = false, children }: She
               overDragResistanceFactor={0}
               enableContentPanningGesture={false}
               animationConfigs={TIMING}
-              topInset={insets.top + 24}
+              topInset={topInset}
+              // The library ignores a move to the very top, which left a tall sheet under the keyboard.
+              maxDynamicContentSize={space && space - topInset - 1}
               onClose={onClose}
               backgroundComponent={null}
               handleComponent={SheetHandle}
