@@ -137,6 +137,11 @@ test.each([1, 2, 3])(
 
     const idle = () => vi.waitUntil(() => devices.every((device) => device.isIdle()), { ...PATIENCE, interval: 5 });
 
+    async function drain() {
+      const waiting = () => devices.some((device) => device.unsent().some(({ failure }) => !failure));
+      for (await idle(); waiting(); await idle()) await pass(5 * SECOND);
+    }
+
     /** The link stops failing. Devices that stayed connected get nothing but their usual ping to mend them. */
     async function recover() {
       for (const { connection, faults } of devices) {
@@ -144,9 +149,11 @@ test.each([1, 2, 3])(
         connection.open();
       }
       await vi.waitUntil(() => devices.every(({ connection }) => connection.isConnected()), PATIENCE);
-      for (await idle(); devices.some((device) => device.unsent().some(({ failure }) => !failure)); await idle()) {
-        await pass(5 * SECOND);
-      }
+      await drain();
+      // The last word's broadcast is lost, and no later one shows the gap.
+      for (const { faults } of devices) faults.broadcast = 1;
+      await take({ what: 'say', who: 0, other: 0, count: 1 });
+      await drain();
       await Promise.all(devices.map((device) => device.ping()));
       await pass(SECOND);
       await idle();

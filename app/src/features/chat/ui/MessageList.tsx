@@ -45,25 +45,27 @@ function Cell({ index, children }: PropsWithChildren<{ index: number }>) {
 
 export function MessageList({ rows, loading, footer, onOpenAuthor, onLoadOlder, onFollow }: Props) {
   const { t } = useTranslation();
-  const { listProps, atStart, away, unseen, follow } = useFollowing(rows, onFollow);
+  const { listProps, onFrameLayout, covered, atStart, away, unseen, follow } = useFollowing(rows, onFollow);
 
   return (
-    <View className="flex-1">
-      <FlashList
-        testID="message-list"
-        // A list of only your own messages has nothing else by which a keyboard could scroll it.
-        tabIndex={0}
-        data={rows}
-        renderItem={({ item, index }) => <Cell index={index}>{contentOf(item, onOpenAuthor)}</Cell>}
-        keyExtractor={keyOf}
-        getItemType={typeOf}
-        maintainVisibleContentPosition={FROM_THE_END}
-        onStartReached={onLoadOlder}
-        onStartReachedThreshold={1}
-        ListFooterComponent={footer}
-        keyboardShouldPersistTaps="handled"
-        {...listProps}
-      />
+    <View className="flex-1" onLayout={onFrameLayout}>
+      {!covered && (
+        <FlashList
+          testID="message-list"
+          // A list of only your own messages has nothing else by which a keyboard could scroll it.
+          tabIndex={0}
+          data={rows}
+          renderItem={({ item, index }) => <Cell index={index}>{contentOf(item, onOpenAuthor)}</Cell>}
+          keyExtractor={keyOf}
+          getItemType={typeOf}
+          maintainVisibleContentPosition={FROM_THE_END}
+          onStartReached={onLoadOlder}
+          onStartReachedThreshold={1}
+          ListFooterComponent={footer}
+          keyboardShouldPersistTaps="handled"
+          {...listProps}
+        />
+      )}
       {atStart && onLoadOlder && (
         // Over the list: as its header, it would give way to a row not yet measured, and the rest would jump.
         <View className="absolute inset-x-0 top-1 items-center" style={{ pointerEvents: 'box-none' }}>

@@ -1,6 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+import type { LayoutChangeEvent, NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import type { ChatRow } from '../model/chat-rows';
 
 /** Within this many points of an end, the reader is at it. */
@@ -15,6 +15,8 @@ export function useFollowing(rows: ChatRow[], onFollow: () => void) {
   const following = useRef(true);
   const last = useRef({ offset: 0, height: 0 });
   const [leftAtSeq, setLeftAtSeq] = useState<number | null>(null);
+  const topKey = useRef<string>(undefined);
+  const [cover, setCover] = useState<{ covered: boolean; resumeAt?: string }>({ covered: false });
   const [atStart, setAtStart] = useState(true);
 
   const theirSeqs = rows.flatMap((row) => (row.type === 'text' && !row.mine ? row.message.seq : []));
@@ -31,6 +33,8 @@ export function useFollowing(rows: ChatRow[], onFollow: () => void) {
   }
 
   function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
+    if (nativeEvent.layoutMeasurement.height === 0) return;
+    topKey.current = rows[list.current?.getFirstVisibleIndex() ?? 0]?.key;
     const offset = nativeEvent.contentOffset.y;
     const { height } = nativeEvent.contentSize;
     // When rows above go or shrink, the offset falls by no more than the height does.
@@ -45,6 +49,13 @@ export function useFollowing(rows: ChatRow[], onFollow: () => void) {
       setLeftAtSeq(theirSeqs[theirSeqs.length - 1] ?? 0);
     }
   }
+
+  /** On the web, a screen under another measures 0, which ruins the list's layout. It is built anew at the same row. */
+  function onFrameLayout({ nativeEvent }: LayoutChangeEvent) {
+    const covered = nativeEvent.layout.width === 0;
+    if (covered !== cover.covered) setCover({ covered, resumeAt: following.current ? undefined : topKey.current });
+  }
+  const resumeIndex = rows.findIndex(({ key }) => key === cover.resumeAt);
 
   // Your own send takes you to the end, where it appears.
   const [seenQueuedAt, setSeenQueuedAt] = useState(lastQueuedAt);
@@ -61,7 +72,15 @@ export function useFollowing(rows: ChatRow[], onFollow: () => void) {
   useEffect(() => void onRows(), [rows]);
 
   return {
-    listProps: { ref: list, onScroll, onContentSizeChange: keepAtEnd, onLayout: keepAtEnd },
+    listProps: {
+      ref: list,
+      onScroll,
+      onContentSizeChange: keepAtEnd,
+      onLayout: keepAtEnd,
+      initialScrollIndex: resumeIndex < 0 ? undefined : resumeIndex,
+    },
+    onFrameLayout,
+    covered: cover.covered,
     atStart,
     away: leftAtSeq !== null,
     unseen: leftAtSeq === null ? 0 : theirSeqs.filter((seq) => seq > leftAtSeq).length,
