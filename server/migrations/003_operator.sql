@@ -36,4 +36,5 @@ create index operator_actions_on_report on operator_actions (report_id, id);
 -- For the console's lists and searches.
 create index users_suspended on users (created_at, id) where status = 'suspended';
 create index users_by_prefix on users ((lower(username) collate "C"));
-create index rooms_open on rooms (created_at, id) where closed_at is null;
+-- Not by closed_at, or the planner could read this whole for any statement about open rooms.
+create index rooms_open on rooms (created_at, id) where close_reason is null;
