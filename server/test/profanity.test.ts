@@ -51,7 +51,8 @@ test.each([
   'cockpit peacock cocky spicy pussycat sniggered niggardly cuckoo Uranus retardant',
   'Rio Negro, Dyke Road, Hooker Valley, Moby Dick, magna cum laude, a Maine coon and two blue tits',
   "who're you? the pen is mine, it's hit or miss",
-  'take the A55 for 45s, room 455, $455 or 717',
+  'take the A55 for 45s, room 455, $455 or 717, meet @455, 7*7',
+  'Twatt in Orkney, Shatt al-Arab, an annus mirabilis',
   'сок и сироп, 今天天气很好, שלום',
 ])('innocent words, surnames and places pass: %s', (text) => {
   expect(maskListedWords(text)).toEqual({ text, filtered: false });

@@ -26,8 +26,8 @@ const LISTED = [
 const PROPER_NAME = new RegExp(
   `^(?:${ALSO_NAMES.map((name) => name.charAt(0).toUpperCase() + name.slice(1)).join('|')})s?$`,
 );
-/** Numbers, amounts with a unit and road numbers: 455, 45s, A55. */
-const FIGURE = /^(?:\$?\d+\$?|\d{2,}[a-z]{1,2}|[A-Z]\d+)$/;
+/** Numbers, sums, amounts with a unit and road numbers: 455, 7*7, 45s, A55. */
+const FIGURE = /^(?:(?=\D*\d)[^a-zA-Z]+|\d{2,}[a-z]{1,2}|[A-Z]\d+)$/;
 const ASCII = /^[\0-\x7f]*$/;
 
 /** Whether this one word, as typed, is a listed word in any of its forms. */

@@ -52,8 +52,8 @@ export const PLAIN = [
 /** Words that the rules above would catch. */
 export const INNOCENT_WORDS = new Set(
   words(`
-  annal annals assess bitche bitchfield niggard niggardliness niggardly niggards rapped rapping shiite shiites snigger
-  sniggered sniggering sniggers
+  annal annals annus assess bitche bitchfield fagg niggard niggardliness niggardly niggards rappe rapped rapping shatt
+  shiite shiites snigger sniggered sniggering sniggers titz twatt wankie
 `),
 );
 
