@@ -170,7 +170,7 @@ test('every rank equals a plain sort, through any run of points, suspensions, de
       expect(await ranksOf(ids, weekOf(server.clock.now()))).toEqual(sorted('week'));
     }
   });
-  await fc.assert(property, { seed: 35, numRuns: 8 });
+  await fc.assert(property, { seed: 35, numRuns: 8, endOnFailure: true });
   expect(mostSpans).toBeGreaterThan(3);
 });
 

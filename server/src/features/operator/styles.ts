@@ -77,6 +77,7 @@ button, summary, .button { display: inline-flex; align-items: center; justify-co
 :is(button, summary, .button):is(:hover, :active) { opacity: 0.85; }
 summary { color: var(--errorText); }
 summary::-webkit-details-marker { display: none; }
+.pairs details { margin-top: auto; }
 details form { margin-top: 8px; }
 .primary, .button[aria-current] { border-color: var(--action); background: var(--action); color: var(--onAction); }
 .danger { border-color: var(--error); background: var(--error); color: var(--onAction); }

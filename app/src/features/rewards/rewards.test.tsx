@@ -1,0 +1,48 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { configure, fireEvent, screen, within } from '@testing-library/react-native';
+import { call } from '@/shared/api';
+import { ME, renderInApp } from '../../../test/render';
+import { AchievementsScreen } from './AchievementsScreen';
+import { LeaderboardScreen } from './LeaderboardScreen';
+
+jest.mock('@/shared/api/client', () => ({ ...jest.requireActual('@/shared/api/client'), call: jest.fn() }));
+configure({ asyncUtilTimeout: 30_000 });
+
+const Tab = createBottomTabNavigator();
+
+function openTab(component, answer, params?) {
+  jest.mocked(call).mockImplementation(async (route, input) => (route === 'inbox' ? { unread: 0 } : answer(input)));
+  renderInApp(
+    <Tab.Navigator tabBar={() => null} screenOptions={{ headerShown: false }}>
+      <Tab.Screen name="Tab" component={component} initialParams={params} />
+    </Tab.Navigator>,
+  );
+}
+
+test('an achievement named in the route, as a notice does, opens with its criteria', async () => {
+  const host = { id: 'host', name: 'Host', description: 'Create 5 rooms.', threshold: 5, progress: 2, earnedAt: null };
+  const achievements = [{ ...host, badgeUrl: '/badges/host.svg', lockedBadgeUrl: '/badges/host.locked.svg' }];
+  openTab(AchievementsScreen, () => ({ achievements }), { achievementId: 'host' });
+  await screen.findByText('Create 5 rooms.');
+  fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+  expect(screen.queryByText('Create 5 rooms.')).toBeNull();
+});
+
+test('your own rank stays pinned far below the top 100, and an empty week says how to earn one', async () => {
+  const leader = {
+    rank: 1,
+    user: { id: 'id-ana', username: 'ana', avatarUrl: null },
+    points: 9000,
+    title: 'World Champion',
+  };
+  const boards = {
+    all: { entries: [leader], me: { rank: 123456, user: ME, points: 1, title: null } },
+    week: { entries: [], me: { rank: null, user: ME, points: 0, title: null } },
+  };
+  openTab(LeaderboardScreen, ({ query }) => boards[query.period]);
+  expect(within(await screen.findByTestId('my-standing')).queryByText('123,456')).not.toBeNull();
+
+  fireEvent.press(screen.getByRole('radio', { name: 'This week' }));
+  await screen.findByText('No points yet this week');
+  expect(within(screen.getByTestId('my-standing')).queryByText('Earn a point to get a rank.')).not.toBeNull();
+});
