@@ -3,12 +3,12 @@ import { SAMPLE_PASSWORD, SAMPLE_ROOMS } from './samples';
 import { startDemo } from './start-demo';
 
 // Not the usual port, so that the browser keeps the demo's sign-in apart from a real one.
-const { PORT = '3100', YANDEX_MAPS_KEY } = process.env;
+const settings = { PORT: process.env.PORT || '3100', YANDEX_MAPS_KEY: process.env.YANDEX_MAPS_KEY };
 // The sample people reach this process's own server, which a proxy could not.
 process.env.no_proxy = '127.0.0.1';
 
 console.log(`Setting up ${SAMPLE_ROOMS.length} sample rooms…`);
-const starting = startDemo({ PORT, YANDEX_MAPS_KEY }).catch((error: unknown) => {
+const starting = startDemo(settings).catch((error: unknown) => {
   if (!(error instanceof SetupError)) throw error;
   console.error(error.message);
   process.exit(1);

@@ -4,6 +4,7 @@ body {
 }
 
 body > #root {
+  flex: 1;
   height: auto;
   min-height: 0;
 }
