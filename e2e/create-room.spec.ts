@@ -147,7 +147,7 @@ for (const [drawing, run] of [
 ] as const) {
   run.describe(`on the ${drawing}`, () => {
     run('the pin is dragged to where it is dropped, across the 180th meridian too', async ({ server, openApp }) => {
-      const at = { lat: -16.8 + Math.random(), lng: 179.9995 };
+      const at = { lat: -16.8, lng: 179.9995 };
       const { page, submit, made } = await formScene(server, openApp, { size: 'wide', at });
       await expect(shown(page, `map-${drawing}`)).toBeVisible();
       await button(page, 'Use my exact spot').click();

@@ -154,6 +154,31 @@ test('a half-typed password survives a resize, and stays in view with its button
   await expect(composer(page)).toBeEditable();
 });
 
+test('on a narrow window, the longest name and description push nothing off the screen', async ({
+  server,
+  openApp,
+}) => {
+  const terms = {
+    name: 'W'.repeat(40),
+    description: 'x'.repeat(300),
+    venue: 'y'.repeat(60),
+    password: PASSWORD,
+    guestsAllowed: true,
+  };
+  const { page } = await previewScene(server, openApp, terms);
+  await page.setViewportSize({ width: 280, height: 600 });
+  for (const name of ['Join as guest', 'Join with password'])
+    await expect(button(page, name)).toBeInViewport({ ratio: 1 });
+  await expect
+    .poll(() =>
+      page
+        .getByTestId('room-preview')
+        .locator('[dir]')
+        .evaluateAll((texts) => Math.max(...texts.map((text) => text.getBoundingClientRect().right))),
+    )
+    .toBeLessThanOrEqual(280);
+});
+
 test('a join whose answer was lost is safe to repeat', async ({ server, openApp }) => {
   const { page, visitor, room } = await previewScene(server, openApp, { password: PASSWORD });
   await page.route('**/memberships', (route) => route.fetch().then(() => route.abort()), { times: 1 });

@@ -17,7 +17,7 @@ for (const [drawing, run] of [
 ] as const) {
   run.describe(`on the ${drawing}`, () => {
     run("pins and the selected room's circle are to scale, across the 180th meridian", async ({ server, openApp }) => {
-      const page = await twoRooms(server, openApp, { lat: -40 + Math.random(), lng: 179.9995 });
+      const page = await twoRooms(server, openApp, { lat: -40, lng: 179.9995 });
       await expect(shown(page, `map-${drawing}`)).toBeVisible();
       const { tip } = await boxOf(pinFor(page, 'East gate'));
       const me = (await boxOf(shown(page, 'map-me'))).middle;
@@ -70,7 +70,14 @@ for (const [drawing, run] of [
       for (const name of ['Ana', 'Ben', 'Cho']) await creator.createRoom({ name, center: north(at, 80) });
       const page = await openApp(creator, { at, size: 'wide' });
       await expect(shown(page, `map-${drawing}`)).toBeVisible();
-      await expect(pinFor(page, '3 rooms')).toBeVisible();
+      await boxOf(pinFor(page, '3 rooms'));
+      // The count must be seen, not only be there: hiding it changes the picture.
+      const style = '[data-testid=map-pin] [dir] { visibility: hidden }';
+      const pictures = [
+        await pinFor(page, '3 rooms').screenshot(),
+        await pinFor(page, '3 rooms').screenshot({ style }),
+      ];
+      expect(pictures[0].equals(pictures[1])).toBe(false);
       const seen = new Set();
       for (let press = 0; press < 3; press++) {
         await boxOf(page.getByTestId('map-pin'));

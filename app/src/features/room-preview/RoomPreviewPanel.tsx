@@ -3,10 +3,9 @@ import { useTranslation } from '@/shared/i18n';
 import { useStack } from '@/shared/routes';
 import { Card, IconButton } from '@/shared/ui';
 import { usePreview } from './model/use-preview';
-import { EntryConditions } from './ui/EntryConditions';
 import { JoinBar } from './ui/JoinBar';
+import { JoiningTerms } from './ui/JoiningTerms';
 import { NoRoom } from './ui/NoRoom';
-import { RoleMeanings } from './ui/RoleMeanings';
 import { RoomDescription } from './ui/RoomDescription';
 import { RoomFacts } from './ui/RoomFacts';
 import { CreatorRow, RoomHeading } from './ui/RoomHeading';
@@ -38,8 +37,7 @@ function Panel({ roomId, onClose }: Props) {
             <CreatorRow room={room} />
             <RoomFacts room={room} />
             <RoomDescription room={room} />
-            <EntryConditions room={room} />
-            <RoleMeanings room={room} />
+            <JoiningTerms room={room} joinCase={joinCase} />
           </ScrollView>
           <View className="border-t border-border px-4 py-3">
             <JoinBar preview={preview} joinCase={joinCase} />

@@ -5,11 +5,11 @@ import { BesideMap, MapFrame, RoomMap } from '@/shared/map';
 import { usePosition } from '@/shared/position';
 import { useStack, type ScreenProps } from '@/shared/routes';
 import { Header, Screen, useLayout } from '@/shared/ui';
+import type { JoinCase } from './model/join-case';
 import { usePreview } from './model/use-preview';
-import { EntryConditions } from './ui/EntryConditions';
 import { JoinBar } from './ui/JoinBar';
+import { JoiningTerms } from './ui/JoiningTerms';
 import { NoRoom } from './ui/NoRoom';
-import { RoleMeanings } from './ui/RoleMeanings';
 import { RoomDescription } from './ui/RoomDescription';
 import { RoomFacts } from './ui/RoomFacts';
 import { CreatorRow, RoomHeading } from './ui/RoomHeading';
@@ -19,7 +19,7 @@ function BoundaryMap({ room }: { room: Room }) {
   return <RoomMap still me={me} rooms={[room]} selectedId={room.id} />;
 }
 
-function Details({ room }: { room: Room }) {
+function Details({ room, joinCase }: { room: Room; joinCase: JoinCase }) {
   const { compact, medium } = useLayout();
   const map = (
     <MapFrame className="min-h-[160px] grow">
@@ -29,19 +29,18 @@ function Details({ room }: { room: Room }) {
   if (medium) {
     return (
       <>
-        {map}
-        <RoomHeading room={room} />
         <View className="flex-row gap-4">
           <View className="flex-1 gap-3">
+            <RoomHeading room={room} />
             <CreatorRow room={room} />
-            <RoomFacts room={room} />
             <RoomDescription room={room} />
           </View>
           <View className="flex-1 gap-3">
-            <EntryConditions room={room} />
-            <RoleMeanings room={room} />
+            <RoomFacts room={room} />
+            <JoiningTerms room={room} joinCase={joinCase} />
           </View>
         </View>
+        {map}
       </>
     );
   }
@@ -52,8 +51,7 @@ function Details({ room }: { room: Room }) {
       <RoomFacts room={room} />
       <RoomDescription room={room} />
       {compact && map}
-      <EntryConditions room={room} />
-      <RoleMeanings room={room} />
+      <JoiningTerms room={room} joinCase={joinCase} />
     </>
   );
 }
@@ -70,7 +68,7 @@ function RoomPreview({ roomId }: { roomId: string }) {
       {room && joinCase ? (
         <BesideMap footer={<JoinBar preview={preview} joinCase={joinCase} />} map={<BoundaryMap room={room} />}>
           <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerClassName="grow gap-3 px-4 py-3">
-            <Details room={room} />
+            <Details room={room} joinCase={joinCase} />
           </ScrollView>
         </BesideMap>
       ) : (

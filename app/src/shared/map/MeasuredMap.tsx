@@ -1,4 +1,4 @@
-import { LIMITS, type LatLng } from '@hereabouts/contract';
+import { distanceBetween, LIMITS, type LatLng } from '@hereabouts/contract';
 import { useMemo, useState } from 'react';
 import { haptics } from '@/shared/ui';
 import type { DrawingProps } from './drawing';
@@ -27,7 +27,7 @@ export function MeasuredMap(props: Props) {
 
   const framed = useMemo(() => {
     if (draft) return frameDraft(origin, draft, viewport);
-    return selected ? frameBoundary(selected, viewport) : frameSurroundings(origin, centersOf(rooms), viewport);
+    return selected ? frameBoundary(selected, viewport, origin) : frameSurroundings(origin, centersOf(rooms), viewport);
   }, [draft, selected, origin, rooms, viewport]);
   const { camera, glide, move, release } = useCamera(
     draft ? `radius ${draft.radiusM}` : (selected?.id ?? SURROUNDINGS),
@@ -37,8 +37,10 @@ export function MeasuredMap(props: Props) {
   const grouping = steppedScale(camera.scale);
   const pins = useMemo(() => placePins(rooms, grouping, { selectedId, me }), [rooms, grouping, selectedId, me]);
   const inView = (pin: Pin) => isInView(pointOf(pin.lead.center, camera, viewport), viewport, 3 * PIN.side);
-  // On a small picture a pin would hide your dot, which is half of what the picture is for.
-  const drawnPins = still && viewport.height < SMALL_MAP ? [] : pins.filter((pin) => pin.selected || inView(pin));
+  // A picture is there to show where you are in a circle, so a pin that would crowd your dot gives way to a mark.
+  const crowded = me && selected && distanceBetween(me, selected.center) / camera.scale < PIN.side;
+  const drawnPins =
+    still && (crowded || viewport.height < SMALL_MAP) ? [] : pins.filter((pin) => pin.selected || inView(pin));
   const allowed = (place: LatLng) => (me ? withinReach(me, place) : place);
 
   function pressPin(pin: Pin) {

@@ -54,3 +54,7 @@ export function entryIn(joinCase: JoinCase, asGuest: boolean): Entry | null {
   if (joinCase.kind === 'join') return asGuest ? joinCase.guest : joinCase.member;
   return joinCase.kind === 'guest' && !asGuest && !joinCase.obstacle ? joinCase.member : null;
 }
+
+/** Whether the obstacle is one that neither walking nor waiting removes. */
+export const isFinal = (joinCase: JoinCase): boolean =>
+  joinCase.kind === 'barred' && ['closed', 'banned', 'gone'].includes(joinCase.obstacle);

@@ -6,12 +6,10 @@ import { lengthText } from '@/shared/rooms';
 import { useTheme } from '@/shared/theme';
 import { Icon, Text, type Glyph } from '@/shared/ui';
 
-/** What it takes to join, for someone who still can. */
 export function EntryConditions({ room }: { room: Room }) {
   const { t } = useTranslation();
   const { fill } = useTheme().tone('warning');
   const inside = usePosition(({ fix }) => fix !== null && isInside(fix, room));
-  if (room.state === 'closed' || (room.myRole && room.myRole !== 'guest')) return null;
 
   const range = lengthText(room.radiusM);
   const conditions: [Glyph, string][] = [

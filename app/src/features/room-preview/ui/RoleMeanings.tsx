@@ -11,7 +11,6 @@ const LOOKS = {
 /** What a member and a guest can each do. A room that takes no guests does not speak of them. */
 export function RoleMeanings({ room }: { room: Room }) {
   const { t } = useTranslation();
-  if (room.state === 'closed') return null;
   const roles = room.guestsAllowed || room.myRole === 'guest' ? (['member', 'guest'] as const) : (['member'] as const);
 
   return (

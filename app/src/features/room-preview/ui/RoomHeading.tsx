@@ -19,7 +19,7 @@ export function RoomHeading({ room, small = false }: { room: Room; small?: boole
       {room.venue ? (
         <View className="flex-row items-center gap-1">
           <Icon name="location-outline" size={16} color="quiet" />
-          <Text color="quiet" className="shrink">
+          <Text color="quiet" className="min-w-0 flex-1">
             {room.venue}
           </Text>
         </View>

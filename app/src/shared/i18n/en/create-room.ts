@@ -21,6 +21,8 @@ export const createRoom = {
     useExact: 'Use my exact spot',
     useRounded: 'Round it off',
     howToMove: 'Drag the pin, tap the map or use the arrows.',
+    leavesYouOut: 'This circle leaves you outside.',
+    notYet: 'The map appears once your position is known.',
     nudge: 'Move the pin {{step}} {{direction}}',
     directions: { north: 'north', south: 'south', east: 'east', west: 'west' },
   },

@@ -57,6 +57,14 @@ test("a selected room's whole circle is in the part of the map that nothing cove
   );
 });
 
+test('someone who has just stepped out of a room sees both it and their dot', () => {
+  const center = { lat: 51.5, lng: 0 };
+  const me = movedBy(center, { east: 0, north: 600 });
+  const camera = frameBoundary({ center, radiusM: 200 }, viewport, me);
+  expectUncovered(center, 200, camera);
+  expectUncovered(me, 0, camera);
+});
+
 test("a draft's circle and your dot are both in view, wherever the pin is", () => {
   fc.assert(
     fc.property(tiledPlace, anyOffset(700), between(50, 5000), (me, offset, radiusM) => {

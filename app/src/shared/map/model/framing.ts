@@ -1,5 +1,5 @@
 // What the map shows until someone moves it.
-import type { Boundary, LatLng } from '@hereabouts/contract';
+import { distanceBetween, type Boundary, type LatLng } from '@hereabouts/contract';
 import { boundedScale, clearArea, showing, steppedScale, type Camera, type Viewport } from './camera';
 import { movedBy, offsetFrom, type Offset } from './ground';
 
@@ -13,6 +13,8 @@ const LEAST_SURROUNDINGS_M = 100;
 const SHARE_SHOWN = 0.85;
 /** But those that are only a little farther than the rest are shown too. */
 const LITTLE_FARTHER = 1.4;
+/** In radii. Any farther, and a view that held you too would leave the circle a speck. */
+const JUST_OUTSIDE = 4;
 
 function scaleToFit(reach: Offset, viewport: Viewport, margin: number): number {
   const { width, height } = clearArea(viewport);
@@ -36,8 +38,11 @@ export function frameSurroundings(me: LatLng, places: readonly LatLng[], viewpor
   return around(me, steppedScale(Math.max(least, most, ...shown)), viewport);
 }
 
-export function frameBoundary({ center, radiusM }: Boundary, viewport: Viewport): Camera {
-  return around(center, scaleToFit(square(radiusM), viewport, MARGIN.circle), viewport);
+/** A room's whole circle, and the way back to it for someone who has just stepped out. */
+export function frameBoundary({ center, radiusM }: Boundary, viewport: Viewport, me: LatLng = center): Camera {
+  const away = distanceBetween(center, me);
+  const reach = away < JUST_OUTSIDE * radiusM ? Math.max(radiusM, away) : radiusM;
+  return around(center, scaleToFit(square(reach), viewport, MARGIN.circle), viewport);
 }
 
 /** Centred on you, so that it is the pin that is seen to move, and in whole steps, so that the circle is seen to grow. */

@@ -16,7 +16,7 @@ export function SketchMap(props: DrawingProps) {
   const { viewport, still, me, pins, circle, draft, onCamera, onGround, onPin, onDrag, onDrop } = props;
   const camera = useGlide(props.camera, props.glide);
   const frame = useRef<View>(null);
-  const { panning, start, end } = usePanGuard();
+  const { start, end, press } = usePanGuard(onPin);
 
   const zoom = (factor: number, about: Point) => onCamera((held) => zoomed(held, factor, about, viewport));
   // A draft's map sits in a form, where the wheel must scroll.
@@ -69,7 +69,7 @@ export function SketchMap(props: DrawingProps) {
         </GestureDetector>
         {[...pins].reverse().map((pin) => (
           <View key={pin.lead.id} style={standingOn(pin.lead.center, PIN_TIP)}>
-            <PinButton pin={pin} onPress={still ? undefined : () => panning || onPin(pin)} />
+            <PinButton pin={pin} onPress={still ? undefined : press} />
           </View>
         ))}
         {me && (

@@ -1,6 +1,6 @@
 import { PALETTES } from '@hereabouts/contract';
 import type { TFunction } from 'i18next';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { useTranslation } from '@/shared/i18n';
@@ -20,11 +20,13 @@ function PinShape(props: { fill: string; stroke: string; halo: boolean; children
   const { colors } = useTheme();
   return (
     <View style={styles.target}>
-      <Svg width={PIN.side} height={PIN.side} style={styles.shape}>
-        {props.halo && <Circle cx={HEAD.x} cy={HEAD.y} r={HEAD.halo + 2} fill={colors.brand} fillOpacity={0.28} />}
-        <Path d={OUTLINE} stroke="#000" strokeOpacity={0.1} strokeWidth={4} strokeLinejoin="round" />
-        <Path d={OUTLINE} fill={props.fill} stroke={props.stroke} strokeWidth={2} strokeLinejoin="round" />
-      </Svg>
+      <View style={styles.shape}>
+        <Svg width={PIN.side} height={PIN.side}>
+          {props.halo && <Circle cx={HEAD.x} cy={HEAD.y} r={HEAD.halo + 2} fill={colors.brand} fillOpacity={0.28} />}
+          <Path d={OUTLINE} stroke="#000" strokeOpacity={0.1} strokeWidth={4} strokeLinejoin="round" />
+          <Path d={OUTLINE} fill={props.fill} stroke={props.stroke} strokeWidth={2} strokeLinejoin="round" />
+        </Svg>
+      </View>
       {props.children}
     </View>
   );
@@ -80,7 +82,7 @@ export const pinLabel = (t: TFunction, { lead, rooms, selected }: Pin): string =
       : t('map.pinOfSeveral', { count: rooms.length });
 
 /** A pin in the two drawings that leave presses to it. It is no tab stop: the list beside a map has the same rooms. */
-export function PinButton({ pin, onPress }: { pin: Pin; onPress?: () => void }) {
+export const PinButton = memo(function PinButton({ pin, onPress }: { pin: Pin; onPress?: (pin: Pin) => void }) {
   const { t } = useTranslation();
   if (!onPress) {
     return (
@@ -95,13 +97,13 @@ export function PinButton({ pin, onPress }: { pin: Pin; onPress?: () => void }) 
       role="button"
       aria-label={pinLabel(t, pin)}
       tabIndex={-1}
-      onPress={onPress}
+      onPress={() => onPress(pin)}
       style={styles.overhang}
     >
       <RoomPin pin={pin} />
     </Pressable>
   );
-}
+});
 
 export function DraftPin() {
   const { t } = useTranslation();
@@ -117,7 +119,7 @@ export function DraftPin() {
 
 const styles = StyleSheet.create({
   target: { width: PIN.side, height: PIN.side, alignItems: 'center', justifyContent: 'center' },
-  // Leaflet's styles would lift it over the icon.
+  // A layer of its own, as Leaflet's styles lift any SVG, which would cover the icon.
   shape: { position: 'absolute', zIndex: 0 },
   overhang: { width: PIN.side, height: PIN.side, alignItems: 'center' },
   column: { alignItems: 'center', pointerEvents: 'none' },

@@ -13,8 +13,8 @@ const DOT_MIDDLE = { x: DOT_SIDE / 2, y: DOT_SIDE / 2 };
 const LAYER = { selected: 1000, me: 2000, draft: 3000 };
 
 export default function LeafletMap(props: TileDrawingProps) {
-  const { camera, still, me, pins, draft, onPin, onDrag, onDrop } = props;
-  const { attach, map, panning } = useLeaflet(props);
+  const { camera, still, me, pins, draft, onDrag, onDrop } = props;
+  const { attach, map, pressPin } = useLeaflet(props);
   const inView = (place: LatLng) => besideLongitude(place, camera.center.lng);
 
   return (
@@ -39,7 +39,7 @@ export default function LeafletMap(props: TileDrawingProps) {
               layer={pin.selected ? LAYER.selected : 0}
               interactive={!still}
             >
-              <PinButton pin={pin} onPress={still ? undefined : () => panning || onPin(pin)} />
+              <PinButton pin={pin} onPress={still ? undefined : pressPin} />
             </LeafletMarker>
           ))}
           {me && (

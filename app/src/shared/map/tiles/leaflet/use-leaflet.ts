@@ -53,17 +53,15 @@ export function useLeaflet(props: TileDrawingProps) {
     return () => void tiles.remove();
   }, [map, tilesUrl]);
 
-  const { panning, start, end } = usePanGuard();
-  const startPan = useEffectEvent(start);
-  const endPan = useEffectEvent(end);
+  const guard = usePanGuard(props.onPin);
   const press = useEffectEvent(onGround);
   const report = useEffectEvent(onCamera);
   useEffect(() => {
     if (!map) return;
     const handlers: LeafletEventHandlerFnMap = {
       click: ({ latlng }) => press(latlng.wrap()),
-      dragstart: () => startPan(),
-      dragend: () => endPan(),
+      dragstart: guard.start,
+      dragend: guard.end,
       moveend: () => {
         const moved = cameraAtZoom(map.getCenter(), map.getZoom());
         if (!steering.current) report(() => moved);
@@ -71,7 +69,7 @@ export function useLeaflet(props: TileDrawingProps) {
     };
     map.on(handlers);
     return () => void map.off(handlers);
-  }, [map]);
+  }, [map, guard]);
 
   const { lat, lng } = camera.center;
   const zoom = zoomOf(camera);
@@ -82,5 +80,5 @@ export function useLeaflet(props: TileDrawingProps) {
     steering.current = false;
   }, [map, lat, lng, zoom, viewport.width, viewport.height]);
 
-  return { attach, map, panning };
+  return { attach, map, pressPin: guard.press };
 }
