@@ -27,7 +27,7 @@ export async function fillWithEverything(server: TestServer) {
   });
   for (const person of [ben, cleo, gone]) await person.join(room, { password: 'secret', asGuest: person === cleo });
   await outcome(dev.join(room, { password: 'wrong' }));
-  await ana.send(room, 'Tab\tand \\ and 😀', 'first');
+  await ana.send(room, 'Tab\tand \\ and 😀', 'first\u2028id');
   const rude = await ben.send(room, 'oh shit');
   await gone.send(room, 'Bye');
   await cleo.call('report', { body: { targetUserId: ben.id, messageId: rude.id, reason: 'other', note: 'Rude' } });

@@ -1,7 +1,6 @@
 // A backup is gzipped text that both databases write and read. Its first line is a JSON header, each line after is a
 // table's name, a tab and a row as JSON, and the last is END. Unlogged tables, which hold positions, are left out.
 import { createReadStream, createWriteStream, existsSync, renameSync, rmSync } from 'node:fs';
-import { createInterface } from 'node:readline';
 import { pipeline } from 'node:stream/promises';
 import { createGunzip, createGzip } from 'node:zlib';
 import { sql } from 'kysely';
@@ -68,12 +67,18 @@ export async function writeBackup(db: Db, file: string): Promise<void> {
   }
 }
 
+/** Not `readline`, which in newer Node also breaks at U+2028, as a row may hold. */
 async function* linesOf(file: string): AsyncGenerator<string> {
   try {
     const input = createGunzip();
     // A failure to read destroys `input`, which ends the lines with that error.
     pipeline(createReadStream(file), input).catch(() => {});
-    yield* createInterface({ input });
+    let rest = '';
+    for await (const text of input.setEncoding('utf8')) {
+      const lines = `${rest}${text}`.split('\n');
+      rest = lines.pop() ?? '';
+      yield* lines;
+    }
   } catch (error) {
     throw new SetupError(`Cannot read ${file} as a backup (${codeOf(error)}).`);
   }
