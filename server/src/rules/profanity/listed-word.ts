@@ -32,9 +32,9 @@ const ASCII = /^[\0-\x7f]*$/;
 
 /** Whether this one word, as typed, is a listed word in any of its forms. */
 export function isListedWord(word: string): boolean {
-  if (word.length < 3) return false;
   const isAscii = ASCII.test(word);
+  if (word.length < 3 || (isAscii && FIGURE.test(word))) return false;
   const plain = isAscii ? withShortRuns(word.toLowerCase()) : plainForm(word);
   if (!LISTED.some((pattern) => pattern.test(plain))) return false;
-  return !INNOCENT_WORDS.has(plain) && !PROPER_NAME.test(word) && !FIGURE.test(isAscii ? word : plain);
+  return !INNOCENT_WORDS.has(plain) && !PROPER_NAME.test(word) && (isAscii || !FIGURE.test(plain));
 }
