@@ -75,6 +75,8 @@ create table rooms (
   center_lng float8 not null,
   radius_m int not null,
   reach box, -- holds every (lng, lat) that can be inside; null once closed
+  creator_name text, -- this and the next are copies, which spare Nearby a lookup for each room; null once closed
+  creator_avatar_id uuid,
   password_hash text,
   guests_allowed boolean not null,
   guests_skip_password boolean not null,
@@ -165,7 +167,7 @@ create table blocks (
   created_at timestamptz not null,
   primary key (blocker_id, blocked_id)
 );
-create index blocks_against on blocks (blocked_id, blocker_id);
+create index blocks_against on blocks (blocked_id);
 
 create table reports (
   id uuid primary key,

@@ -57,6 +57,24 @@ describe('an avatar', () => {
   });
 });
 
+test("Nearby shows a creator's current avatar, and their rooms keep no copy of it or of the name once they are deleted", async () => {
+  const { at, creator } = await roomScene(server);
+  const viewer = await server.signUp({ at });
+  const listed = async () => (await viewer.call('nearby', { body: at })).rooms.map((room) => room.creator);
+  const { id, username, avatarUrl } = await creator.call('setAvatar', { body: await picture(9, 9).png().toBuffer() });
+  await creator.createRoom();
+  expect(await listed()).toEqual(Array(2).fill({ id, username, avatarUrl }));
+  await creator.call('removeAvatar');
+  expect(await listed()).toEqual(Array(2).fill({ id, username, avatarUrl: null }));
+
+  await creator.call('setAvatar', { body: await picture(9, 9).png().toBuffer() });
+  await creator.call('deleteMe');
+  const copies = server.context.db.selectFrom('rooms').select(['creatorName', 'creatorAvatarId']);
+  expect(await copies.where('creatorId', '=', id).execute()).toEqual(
+    Array(2).fill({ creatorName: null, creatorAvatarId: null }),
+  );
+});
+
 describe('deletion', () => {
   test('leaves no trace of the number, name, birth year, avatar or position in any table', async () => {
     const { at, room, creator } = await roomScene(server);

@@ -25,7 +25,7 @@ export const ROOM_COLUMNS = [
   'rooms.lastActivityAt',
 ] as const;
 
-export type RoomRecord = Omit<Row<'rooms'>, 'reach' | 'checkAt' | 'createdAt'>;
+export type RoomRecord = Omit<Row<'rooms'>, 'reach' | 'creatorName' | 'creatorAvatarId' | 'checkAt' | 'createdAt'>;
 
 const roomsWithIds = ({ db }: Context, ids: Iterable<string>) =>
   db.selectFrom('rooms').select(ROOM_COLUMNS).where('id', '=', anyId(ids));

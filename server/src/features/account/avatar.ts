@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { idInput, LIMITS, type Me } from '@hereabouts/contract';
-import { lockActor } from '../../facts/users';
+import { lockUserAndRooms } from '../../facts/users';
+import { requireAccess } from '../../platform/caller';
 import { transact, type Context } from '../../platform/context';
 import { fieldRefusal, Refusal } from '../../platform/errors';
 import { heavyWork } from '../../platform/heavy-work';
+import { relistRoomsOf } from '../rooms/list-nearby';
 import { readMe } from './read-me';
 
 /** libvips reads many more formats, SVG among them. Photos need only these. */
@@ -37,11 +39,13 @@ async function toAvatar(bytes: Uint8Array): Promise<Buffer> {
 export async function setAvatar(context: Context, userId: string, bytes: Uint8Array | null): Promise<Me> {
   const avatar = bytes && { id: randomUUID(), userId, image: await heavyWork(() => toAvatar(bytes)) };
   return transact(context, async (tx) => {
-    const user = await lockActor(tx, userId, 'active');
+    const { user } = await lockUserAndRooms(tx, userId);
+    requireAccess(user, 'active');
     const avatarId = avatar?.id ?? null;
     await tx.db.deleteFrom('avatars').where('userId', '=', userId).execute();
     if (avatar) await tx.db.insertInto('avatars').values(avatar).execute();
     await tx.db.updateTable('users').set({ avatarId }).where('id', '=', userId).execute();
+    await relistRoomsOf(tx, userId, avatarId);
     return readMe(tx, { ...user, avatarId });
   });
 }

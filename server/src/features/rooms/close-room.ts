@@ -19,7 +19,14 @@ export async function closeLockedRoom(tx: Transaction, room: RoomRecord, reason:
   Object.assign(room, closed);
   await tx.db
     .updateTable('rooms')
-    .set({ ...closed, reach: null, creatorOutsideSince: null, checkAt: hiddenFrom(closing) })
+    .set({
+      ...closed,
+      reach: null,
+      creatorName: null,
+      creatorAvatarId: null,
+      creatorOutsideSince: null,
+      checkAt: hiddenFrom(closing),
+    })
     .where('id', '=', room.id)
     .execute();
   tx.tell(await memberIdsOf(tx, room.id), 'room:closed', { roomId: room.id, reason: closing.reason });

@@ -65,6 +65,8 @@ export async function createRoom(context: Context, creatorId: string, input: New
         venue: input.venue || null,
         adult: input.adult,
         reach: reachBox(place),
+        creatorName: creator.username,
+        creatorAvatarId: creator.avatarId,
         checkAt: nextClosing(state).at,
         createdAt: now,
       })

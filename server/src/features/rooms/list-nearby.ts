@@ -2,7 +2,7 @@ import { distanceBetween, LIMITS, type Fix, type Role, type Room } from '@hereab
 import { sql } from 'kysely';
 import { blockedWith } from '../../facts/blocks';
 import type { User } from '../../platform/caller';
-import type { Context } from '../../platform/context';
+import type { Context, Transaction } from '../../platform/context';
 import { isAdult, toPerson } from '../../rules/people';
 import { acrossMeridian, boundaryOf } from '../../rules/position';
 import { hiddenBy } from '../../rules/visibility';
@@ -15,12 +15,11 @@ async function candidatesAt({ db }: Context, userId: string, { lat, lng }: Fix):
   const { rows } = await sql<Candidate>`
     select r.id, creator_id, name, description, center_lat, center_lng, radius_m, password_hash is not null as has_password,
       guests_allowed, guests_skip_password, adult, venue, close_reason, closed_at, creator_outside_since, member_count,
-      last_activity_at, creator.username, creator.avatar_id,
+      last_activity_at, creator_name as username, creator_avatar_id as avatar_id,
       r.id in (select room_id from bans where user_id = ${userId}) as banned,
       creator_id in ${blockedWith(userId)} as blocked
     from unnest(${[lng, acrossMeridian(lng)]}::float8[]) as probe (lng)
-    join rooms r on reach @> box(point(probe.lng, ${lat}))
-    join users creator on creator.id = creator_id`.execute(db);
+    join rooms r on reach @> box(point(probe.lng, ${lat}))`.execute(db);
   // Only a box that spans every longitude can match twice.
   return Math.abs(lng) === 180 ? [...new Map(rows.map((row) => [row.id, row])).values()] : rows;
 }
@@ -42,4 +41,14 @@ export async function listNearby(
     return toRoom(room, creator, roles.get(room.id) ?? null, fix, now);
   });
   return { rooms, total: visible.length };
+}
+
+/** Brings the copy of a creator's avatar on their open rooms up to date. Lock those rooms first. */
+export async function relistRoomsOf({ db }: Transaction, creatorId: string, avatarId: string | null): Promise<void> {
+  await db
+    .updateTable('rooms')
+    .set({ creatorAvatarId: avatarId })
+    .where('creatorId', '=', creatorId)
+    .where('closedAt', 'is', null)
+    .execute();
 }

@@ -44,6 +44,8 @@ export type Tables = {
     centerLng: number;
     radiusM: number;
     reach: string | null;
+    creatorName: string | null;
+    creatorAvatarId: string | null;
     passwordHash: string | null;
     guestsAllowed: boolean;
     guestsSkipPassword: boolean;
