@@ -1,5 +1,15 @@
 import { expect, settle, type Page } from './support';
-import { bubbles, button, composer, fillHistory, openRoomInfo, say, socketLink, test } from './support/chat';
+import {
+  bubbles,
+  button,
+  composer,
+  fillHistory,
+  offlineBanner,
+  openRoomInfo,
+  say,
+  socketLink,
+  test,
+} from './support/chat';
 
 const line = (page: Page, number: number) => bubbles(page).filter({ hasText: new RegExp(`^line ${number}(\\s|$)`) });
 
@@ -100,7 +110,7 @@ test('the reading place outlasts a visit to Room info and a reconnect', async ({
   link.up = true;
   await button(page, 'Back').click();
   await expect(button(page, '1 new message')).toBeVisible();
-  await expect(page.getByText('You are offline')).toBeHidden();
+  await expect(offlineBanner(page)).toBeHidden();
   await settle(page);
   const { y } = await page.getByText(place.text, { exact: true }).boundingBox();
   expect(Math.abs(y - place.top), 'less than a row').toBeLessThan(100);

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { MINUTE, SECOND } from '@hereabouts/contract';
 import { startTestServer } from '../server/test/support';
 import { expect, expectAccessible, type Page } from './support';
-import { bubbles, button, say, socketLink, storedTexts, test } from './support/chat';
+import { bubbles, button, offlineBanner, say, socketLink, storedTexts, test } from './support/chat';
 
 const pending = (page: Page) => page.getByRole('img', { name: 'Sending' });
 
@@ -113,7 +113,7 @@ withRestart('a chat carries on through a server restart with nothing lost or dou
   await expect.poll(() => storedTexts(creator, room)).toEqual(['Before']);
 
   await server.close();
-  await expect(page.getByText('You are offline')).toBeVisible();
+  await expect(offlineBanner(page)).toBeVisible();
   await say(page, 'During');
   await expect(pending(page)).toHaveCount(1);
   await server.start();

@@ -52,7 +52,7 @@ test('chat, and what stands in the way of sending', async ({ server, openApp }) 
   const link = socketLink();
   const page = await openApp(me, { ...chat, prepare: link.prepare });
   const shootAt = async (text: string | RegExp, name: string, sizes = ['phone']) => {
-    await page.getByText(text).first().waitFor();
+    await page.getByText(text).filter({ visible: true }).first().waitFor();
     await shoot(page, name, sizes);
   };
   await shootAt('Thanks!', 'chat', ['phone', 'tablet', 'wide']);

@@ -5,6 +5,7 @@ import { test as base, type OpenOptions } from './fixtures';
 export const composer = (page: Page) => page.getByRole('textbox', { name: 'Message' });
 export const bubbles = (page: Page) => page.getByTestId('message-body');
 export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
+export const offlineBanner = (page: Page) => page.getByRole('alert').filter({ hasText: 'You are offline' });
 
 export async function say(page: Page, text: string) {
   await composer(page).fill(text);
