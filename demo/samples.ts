@@ -47,7 +47,7 @@ const ROWS: Row[] = [
   ['The very unofficial ukulele flash mob 🎶', [-290, -170], 500, 10, 'Three chords, no rehearsal, no shame. We start when the clock strikes and scatter before anyone can ask us to stop.', { terms: ['guests'] }],
   ['Riverside neighbours', [330, -210], 2000, 19, 'For people who live here: noise, parcels, road closures.', { terms: ['password', 'guests'], chat: ['The road reopens at midnight', 'Has anyone taken in a parcel for number 12?'] }],
   ['Run club', [-380, 240], 1500, 8, 'An easy five kilometres, nobody left behind.'],
-  ['Visitors’ questions', [160, 520], 5000, 16, 'Ask a local anything.', { terms: ['guests'], chat: ['Best free view of the city?', 'The roof garden, and you need no ticket'] }],
+  ['Visitors’ questions', [60, -560], 5000, 16, 'Ask a local anything.', { terms: ['guests'], chat: ['Best free view of the city?', 'The roof garden, and you need no ticket'] }],
   ['Dumpling queue', [205, 120], 60, 4, 'Numbers are called here, so go and sit down.', { venue: 'Food market', terms: ['guests'] }],
   ['Stallholders', [225, 150], 120, 5, 'Change, ice and extension leads.', { venue: 'Food market', terms: ['password'] }],
   ['Coffee cart', [170, 150], 80, 2, 'Order ahead and we will wave when it is ready.', { venue: 'Food market', terms: ['guests'] }],

@@ -82,11 +82,16 @@ test('the sheet moves by its header or by a button, and the list follows it', as
   await expect.poll(shown).toBe(4);
 });
 
-test('a pin selects its row and brings it into view', async ({ server, openApp }) => {
+test('a pin selects its row, raises the sheet and brings the row into view', async ({ server, openApp }) => {
   const at = newPlace();
-  const [{ owner }] = await makeRooms(server, at, 10);
-  await owner.createRoom({ name: 'Far side', center: { ...at, lng: at.lng - 0.0016 }, radiusM: 500 });
+  const made = await makeRooms(server, at, 25);
+  const { owner } = made.at(-1)!;
+  await owner.createRoom({ name: 'Far side', center: { ...at, lng: at.lng - 0.0025 }, radiusM: 500 });
   const page = await openApp(await server.signUp(), { at });
+  await button(page, 'Show more of the list').click();
+  await button(page, 'Show more of the map').click();
+  await settle(page);
+  await page.getByRole('button', { name: 'Zoom out' }).click();
   await page.getByTestId('map-pin').and(page.getByLabel('Far side')).click();
   await expect(row(page, 'Far side')).toHaveAttribute('aria-current', 'true');
   await expect.poll(async () => (await wholeRows(page)).map(({ name }) => name)).toContain('Far side');

@@ -50,6 +50,7 @@ test('Nearby at a festival', async ({ server, openApp }) => {
   await button(page, 'Show more of the map').click();
   await shoot(page, 'nearby-sheet-low', ['phone', 'tablet']);
   await page.getByTestId('map-pin').and(page.getByLabel('Skate park')).click();
+  await expect(row(page, 'Skate park')).toBeInViewport({ ratio: 1 });
   await shoot(page, 'nearby-pin-chosen', ['phone', 'tablet']);
 
   await page.setViewportSize(SIZES.wide);

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { t as translate, useTranslation } from '@/shared/i18n';
 import { useTheme } from '@/shared/theme';
-import { announce, CountBubble, haptics, Icon, Text, Touchable } from '@/shared/ui';
+import { announce, CountBubble, haptics, Icon, Text, Touchable, useLayout } from '@/shared/ui';
 import { isFiltering } from '../model/room-filter';
 import { totalUnread } from '../model/unread';
 import type { Nearby } from '../model/use-nearby';
@@ -17,9 +17,13 @@ function countText({ count, filter, catchingUp, outdated }: Nearby): string {
   return translate(outdated ? 'nearby.count.earlier' : 'nearby.count.all', { count: listed });
 }
 
+/** Under this, the two tabs fit beside the buttons only in smaller type. */
+const NARROW = 360;
+
 type TabProps = { label: string; spoken?: string; count?: number; chosen: boolean; onPress: () => void };
 
 function Tab({ label, spoken, count = 0, chosen, onPress }: TabProps) {
+  const variant = useLayout().width < NARROW ? 'titleSmall' : 'title';
   return (
     <Touchable
       role="tab"
@@ -32,7 +36,7 @@ function Tab({ label, spoken, count = 0, chosen, onPress }: TabProps) {
       }}
       className="min-h-[44px] shrink flex-row items-center gap-1.5 rounded-xs"
     >
-      <Text variant="title" color={chosen ? 'text' : 'quiet'} maxFontSizeMultiplier={1.5} className="shrink">
+      <Text variant={variant} color={chosen ? 'text' : 'quiet'} maxFontSizeMultiplier={1.5} className="shrink">
         {label}
       </Text>
       {count > 0 && <CountBubble count={count} />}

@@ -15,7 +15,7 @@ type Props = PropsWithChildren<{
 }>;
 
 const TIMING = { duration: MOTION.calm };
-const TOP = { borderTopLeftRadius: 26, borderTopRightRadius: 26, boxShadow: '0 -2px 14px rgba(0, 0, 0, 0.12)' };
+const TOP = { borderTopLeftRadius: 26, borderTopRightRadius: 26, boxShadow: '0 -8px 14px -6px rgba(0, 0, 0, 0.16)' };
 
 // The library takes the handle as a component, which would lose the focus if it were made anew at each render.
 const HandleContent = createContext<ReactNode>(null);
@@ -32,7 +32,7 @@ export function ListSheet({ height, stops, stop, onStop, header, children }: Pro
   const handle = (
     <View
       testID="sheet-handle"
-      className="bg-page"
+      className="-mx-px border-x border-t border-border bg-page"
       style={TOP}
       onLayout={({ nativeEvent: { layout } }) => setHeaderHeight(layout.height)}
     >

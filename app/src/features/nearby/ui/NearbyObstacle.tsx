@@ -25,7 +25,7 @@ export function NearbyObstacle({ obstacle, nearby }: { obstacle: Told; nearby: N
 
   const looks: Record<Told, Look> = {
     unasked: { icon: 'location-outline', tone: 'brand', action: { label: t('nearby.allow'), onPress: ask } },
-    finding: { icon: 'navigate-circle-outline', tone: 'info' },
+    finding: { icon: 'navigate-circle-outline', tone: 'info', action: { ...myRooms, variant: 'ghost' } },
     denied: { icon: 'hand-left-outline', tone: 'error', action: settings ?? { label: retry.label, onPress: ask } },
     servicesOff: { icon: 'toggle-outline', tone: 'warning', action: settings ?? retry },
     unsupported: { icon: 'globe-outline', tone: 'warning', action: myRooms },

@@ -55,7 +55,9 @@ export function RoomList(props: Props) {
     const spare = list.current.getWindowSize().height - place.height;
     if (above >= 0 && above <= spare) return;
     // A row that fits on the first screenful is shown from the top, where the list is live.
-    list.current.scrollToOffset({ offset: place.y <= spare ? 0 : place.y - Math.max(0, spare / 3), animated });
+    if (place.y <= spare) list.current.scrollToOffset({ offset: 0, animated });
+    // A glide would aim at an estimate, as rows far away have not been measured.
+    else void list.current.scrollToIndex({ index, viewPosition: 1 / 3, animated: false });
   });
   const hasRows = rooms.length > 0;
   useEffect(() => {
