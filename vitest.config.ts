@@ -5,6 +5,7 @@ const patience = { testTimeout: 120_000, hookTimeout: 120_000, expect: { poll: {
 const RUN_ONCE = [
   'contract/**/*.test.ts',
   'bench/**/*.test.ts',
+  'demo/*.test.ts',
   'server/test/{hosting,rules}/**/*.test.ts',
   'server/test/profanity*.test.ts',
 ];
