@@ -16,6 +16,7 @@ test('every room is on exactly one pin, and the selected room leads its own', ()
       const pins = placePins(rooms, scale, { selectedId });
       expect(idsOf(pins.flatMap((pin) => pin.rooms))).toEqual(idsOf(rooms));
       expect(pins.filter((pin) => pin.selected).map((pin) => pin.lead.id)).toEqual([selectedId]);
+      expect(pins.filter((pin) => !pin.hollow).map((pin) => pin.lead.id)).toEqual([selectedId]);
     }),
     RUNS,
   );

@@ -17,6 +17,8 @@ export type Pin = {
   /** Every room that the pin stands for, the lead first. */
   rooms: MapRoom[];
   selected: boolean;
+  /** Drawn in outline, as a count is, and as every other pin is while one is selected. */
+  hollow: boolean;
   /** Whether its name fits without covering anything. */
   named: boolean;
 };
@@ -54,13 +56,15 @@ export function placePins(
     else groups.push({ lead: room, rooms: [room], at, target });
   }
 
+  const anySelected = rooms.some(isSelected);
   const taken = groups.map(({ target }) => target);
   if (me) taken.push(box(locate(me), 2 * DOT_RADIUS, DOT_RADIUS, DOT_RADIUS));
   return groups.map(({ lead, rooms: members, at }) => {
     const name = box(at, nameWidth(lead.name), -PIN.nameGap, PIN.nameHeight);
     const named = (members.length === 1 || isSelected(lead)) && !taken.some((other) => overlap(other, name));
     if (named) taken.push(name);
-    return { lead, rooms: members, selected: isSelected(lead), named };
+    const selected = isSelected(lead);
+    return { lead, rooms: members, selected, hollow: !selected && (anySelected || members.length > 1), named };
   });
 }
 

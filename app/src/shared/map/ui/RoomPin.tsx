@@ -33,7 +33,7 @@ function PinShape(props: { fill: string; stroke: string; halo: boolean; children
 }
 
 /** One room, or a count of several. It takes up only what it draws, as phones make a picture of it. */
-export function RoomPin({ pin: { lead, rooms, selected, named } }: { pin: Pin }) {
+export function RoomPin({ pin: { lead, rooms, selected, hollow, named } }: { pin: Pin }) {
   const { colors } = useTheme();
   const counted = rooms.length > 1 && !selected;
   const ownFill = lead.myRole && !selected ? PALETTES.light.secondary : selected ? colors.action : colors.brand;
@@ -41,8 +41,8 @@ export function RoomPin({ pin: { lead, rooms, selected, named } }: { pin: Pin })
   return (
     <View style={styles.column} aria-hidden>
       <PinShape
-        fill={counted ? colors.surface : ownFill}
-        stroke={counted ? colors.brand : colors.onAction}
+        fill={hollow ? colors.surface : ownFill}
+        stroke={hollow ? colors.brand : colors.onAction}
         halo={selected}
       >
         {counted ? (
@@ -50,7 +50,7 @@ export function RoomPin({ pin: { lead, rooms, selected, named } }: { pin: Pin })
             {rooms.length}
           </Text>
         ) : (
-          <Icon name={roomIcon(lead)} size={16} color="onAction" />
+          <Icon name={roomIcon(lead)} size={16} color={hollow ? 'actionText' : 'onAction'} />
         )}
       </PinShape>
       {named && (
