@@ -29,6 +29,7 @@ function NearbyBody({ space }: { space: Size }) {
   const { wide, width } = useLayout();
   const nearby = useNearby();
   const { view, selectedId, select } = nearby;
+  const [previewHeight, setPreviewHeight] = useState<number>();
   const [stop, setStop] = useState<number>(STOP.middle);
 
   // A preview that was open beside the list stays open when the window narrows, in the sheet's place.
@@ -50,7 +51,7 @@ function NearbyBody({ space }: { space: Size }) {
 
   const pane = listPane(width, space);
   const mapLeft = wide ? pane.width : 0;
-  const preview = previewPlace({ width: space.width - mapLeft, height: space.height }, wide);
+  const preview = previewPlace({ width: space.width - mapLeft, height: space.height }, wide, previewHeight);
   const stops = sheetStops(space.height);
   const underSheet = { top: FILTER_SPACE, bottom: stops[Math.min(stop, STOP.middle)] };
 
@@ -61,7 +62,13 @@ function NearbyBody({ space }: { space: Size }) {
         <SheetLayout nearby={nearby} onOpen={open} height={space.height} stops={stops} stop={stop} onStop={setStop} />
       )}
       {previewId && (
-        <PreviewOverMap roomId={previewId} left={mapLeft} frame={preview.frame} onClose={() => select(null)} />
+        <PreviewOverMap
+          roomId={previewId}
+          left={mapLeft}
+          frame={preview.frame}
+          onClose={() => select(null)}
+          onHeight={setPreviewHeight}
+        />
       )}
       <View className="absolute inset-y-0 right-0 z-0" style={{ left: mapLeft }}>
         <NearbyMap

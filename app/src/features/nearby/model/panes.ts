@@ -13,7 +13,7 @@ export function listPane(windowWidth: number, space: Size) {
 }
 
 /** Where the preview lies over a map of this size, and how much of the map it covers. */
-export function previewPlace(map: Size, besideList: boolean) {
+export function previewPlace(map: Size, besideList: boolean, measuredHeight = Infinity) {
   const tallest = map.height - 2 * MARGIN;
   if (besideList && map.width >= 2 * PREVIEW_WIDTH) {
     const frame = { top: MARGIN, right: MARGIN, width: PREVIEW_WIDTH, maxHeight: tallest };
@@ -21,5 +21,8 @@ export function previewPlace(map: Size, besideList: boolean) {
   }
   // Where the map is short, the preview's facts matter more than the strip of map above them.
   const maxHeight = Math.round(Math.min(tallest, Math.max(480, 0.6 * map.height)));
-  return { frame: { left: MARGIN, right: MARGIN, bottom: MARGIN, maxHeight }, covers: { bottom: maxHeight + MARGIN } };
+  return {
+    frame: { left: MARGIN, right: MARGIN, bottom: MARGIN, maxHeight },
+    covers: { bottom: Math.min(maxHeight, measuredHeight) + MARGIN },
+  };
 }

@@ -2,13 +2,25 @@ import { View, type ViewStyle } from 'react-native';
 import { RoomPreviewPanel } from '@/features/room-preview';
 import { usePanelFocus } from './use-panel-focus';
 
-type Props = { roomId: string; left: number; frame: ViewStyle; onClose: () => void };
+type Props = {
+  roomId: string;
+  left: number;
+  frame: ViewStyle;
+  onClose: () => void;
+  onHeight: (height: number) => void;
+};
 
-export function PreviewOverMap({ roomId, left, frame, onClose }: Props) {
+export function PreviewOverMap({ roomId, left, frame, onClose, onHeight }: Props) {
   const panel = usePanelFocus(roomId, onClose);
   return (
     <View pointerEvents="box-none" className="absolute inset-y-0 right-0 z-20" style={{ left }}>
-      <View ref={panel} tabIndex={-1} className="absolute" style={[frame, { outlineWidth: 0 }]}>
+      <View
+        ref={panel}
+        tabIndex={-1}
+        onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && onHeight(layout.height)}
+        className="absolute"
+        style={[frame, { outlineWidth: 0 }]}
+      >
         <RoomPreviewPanel roomId={roomId} onClose={onClose} />
       </View>
     </View>
