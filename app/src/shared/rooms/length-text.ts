@@ -9,7 +9,8 @@ export function lengthText(metres: number): string {
 /** No fix is better than a few metres, so a distance claims no more than that. */
 function rounded(metres: number): number {
   const step = metres < 995 ? 10 : metres < 9950 ? 100 : 1000;
-  return Math.round(metres / step) * step;
+  // By way of whole metres, as the server sends them, so that a row and a preview never disagree.
+  return Math.round(Math.round(metres) / step) * step;
 }
 
 /** From you to a room's centre: "Here", "120 m", "1.4 km". */

@@ -21,6 +21,7 @@ test('a guest is told so once, and in full by a screen reader', () => {
 test.each([
   [0, 'Here'],
   [4, 'Here'],
+  [64.6, '70 m'],
   [69, '70 m'],
   [994, '990 m'],
   [996, '1 km'],
