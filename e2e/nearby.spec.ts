@@ -1,5 +1,5 @@
 import { expect, expectAccessible, newPlace, north, test } from './support';
-import { button, expectRows, makeRooms, NEARBY_CALL, row, rows } from './support/nearby';
+import { button, expectRows, listenTo, makeRooms, NEARBY_CALL, row, rows } from './support/nearby';
 
 test('check 2: creating a 200 m room opens Chat, and a second user 100 m away finds it in Nearby', async ({
   server,
@@ -76,9 +76,10 @@ test('the name and the chips narrow the list, its count and the map', async ({ s
   await chip('Joined').click();
   await expectRows(page, ['Café Zürich', 'Picnic']);
 
+  const heard = await listenTo(page);
   await page.getByRole('searchbox').pressSequentially('ZURICH cafe');
   await expectRows(page, ['Café Zürich']);
-  await expect(page.locator('#announcements')).toContainText('1 of 3 rooms');
+  await expect.poll(heard).toContain('1 of 3 rooms');
   await page.getByRole('searchbox').fill('boathouse');
   await expect(page.getByText('No rooms match')).toBeVisible();
   await expectAccessible(page);
@@ -95,9 +96,10 @@ test('Refresh and a pull both fetch the list again', async ({ server, openApp })
   await expect(rows(page)).toHaveAccessibleName(/1 member,/);
 
   await (await server.signUp({ at })).join(room);
+  const heard = await listenTo(page);
   await button(page, 'Refresh').click();
   await expect(rows(page)).toHaveAccessibleName(/2 members/);
-  await expect(page.locator('#announcements')).toContainText('The list is up to date.');
+  await expect.poll(heard).toContain('The list is up to date.');
 
   await (await server.signUp({ at })).join(room);
   const { x, y } = (await rows(page).boundingBox())!;

@@ -53,6 +53,17 @@ export async function scrollList(page: Page, by: number) {
   await page.mouse.wheel(0, by);
 }
 
+/** Collects announcements from now on, since each stays in the page for only a moment. */
+export async function listenTo(page: Page) {
+  const heard = await page.locator('#announcements').evaluateHandle((region) => {
+    const lines: string[] = [];
+    const keep = ({ addedNodes }) => lines.push(...[...addedNodes].map((line) => line.textContent));
+    new MutationObserver((changes) => changes.forEach(keep)).observe(region, { childList: true });
+    return lines;
+  });
+  return () => heard.jsonValue();
+}
+
 export const NEARBY_CALL = '**/rooms/nearby';
 
 export const failNearby = (page: Page) =>

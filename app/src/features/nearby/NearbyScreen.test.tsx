@@ -66,6 +66,7 @@ async function openNearby(fontScale = 1) {
 }
 
 beforeEach(async () => {
+  jest.useFakeTimers();
   jest.clearAllMocks();
   await accountStorage.removeItem('nearby');
   rooms = [ROOM];
@@ -80,6 +81,7 @@ beforeEach(async () => {
 });
 
 afterEach(() => {
+  jest.useRealTimers();
   global.__DEV__ = true;
 });
 
