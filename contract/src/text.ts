@@ -5,6 +5,7 @@ const UNSTORABLE = /(?![\n\t])[\p{Cc}\p{Cs}]/gu;
 const LAYOUT_MARKS = /[\u00ad\u061c\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 const INVISIBLE = /[\p{Default_Ignorable_Code_Point}\p{Cf}\p{Cc}]/gu;
 const VISIBLE = /[^\s\p{Default_Ignorable_Code_Point}\p{Cf}\u2800]/u;
+const SURROGATE_PAIR = /[\ud800-\udbff][\udc00-\udfff]/g;
 const DIGIT = /\p{Nd}/u;
 
 /** Free text as it is stored and counted. Text with nothing visible is empty. */
@@ -20,7 +21,7 @@ export const cleanLine = (raw: string): string =>
 export const cleanPassword = (raw: string): string => raw.normalize('NFKC').trim();
 
 /** Length in code points. */
-export const lengthOf = (text: string): number => Array.from(text).length;
+export const lengthOf = (text: string): number => text.replace(SURROGATE_PAIR, ' ').length;
 
 /** Unicode keeps each script's digits in a run from 0 to 9, so a digit's value is its place in the run. */
 function toAsciiDigit(digit: string): string {

@@ -37,7 +37,10 @@ const drafted = batchOf('draft', {
 /** Stores drafts, all of one kind, and tells their rooms after the commit. Only text counts as a room's activity. */
 export async function post(tx: Transaction, drafts: Draft[], now: Date): Promise<void> {
   if (drafts.length === 0) return;
-  const rows = drafts.map(({ message, userId, body, unmasked }) => ({ ...message, userId, body, unmasked }));
+  const rows = drafts.map(({ message, userId, body, unmasked }) => {
+    const { roomId, seq, id, kind, clientId } = message;
+    return { roomId, seq, id, userId, kind, body, unmasked, clientId };
+  });
   await sql`
     with stored as (
       insert into messages (room_id, seq, id, user_id, kind, body, unmasked, client_id, created_at)

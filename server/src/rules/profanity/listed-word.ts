@@ -1,3 +1,4 @@
+import { LRUCache } from 'lru-cache';
 import { anySpellingOf, plainForm, withShortRuns } from './spelling';
 import {
   ALSO_NAMES,
@@ -30,11 +31,18 @@ const PROPER_NAME = new RegExp(
 const FIGURE = /^(?:(?=\D*\d)[^a-zA-Z]+|\d{2,}[a-z]{1,2}|[A-Z]\d+)$/;
 const ASCII = /^[\0-\x7f]*$/;
 
-/** Whether this one word, as typed, is a listed word in any of its forms. */
-export function isListedWord(word: string): boolean {
+function matchesList(word: string): boolean {
   const isAscii = ASCII.test(word);
   if (word.length < 3 || (isAscii && FIGURE.test(word))) return false;
   const plain = isAscii ? withShortRuns(word.toLowerCase()) : plainForm(word);
   if (!LISTED.some((pattern) => pattern.test(plain))) return false;
   return !INNOCENT_WORDS.has(plain) && !PROPER_NAME.test(word) && (isAscii || !FIGURE.test(plain));
 }
+
+/** People use the same few thousand words over and over, and the patterns are the costliest step of a send. */
+const verdicts = new LRUCache<string, boolean>({ max: 5000, memoMethod: matchesList });
+const LONGEST_REMEMBERED = 12;
+
+/** Whether this one word, as typed, is a listed word in any of its forms. */
+export const isListedWord = (word: string): boolean =>
+  word.length <= LONGEST_REMEMBERED && !FIGURE.test(word) ? verdicts.memo(word) : matchesList(word);
