@@ -1,6 +1,5 @@
 import type { Context, Transaction } from '../platform/context';
-import { indexById } from '../platform/collections';
-import { anyId } from '../platform/database/sql';
+import { lockerOf } from '../platform/database/sql';
 import type { Row } from '../platform/database/tables';
 
 export const ROOM_COLUMNS = [
@@ -27,16 +26,11 @@ export const ROOM_COLUMNS = [
 
 export type RoomRecord = Omit<Row<'rooms'>, 'reach' | 'creatorName' | 'creatorAvatarId' | 'checkAt' | 'createdAt'>;
 
-const roomsWithIds = ({ db }: Context, ids: Iterable<string>) =>
-  db.selectFrom('rooms').select(ROOM_COLUMNS).where('id', '=', anyId(ids));
-
-export const findRoom = (context: Context, id: string): Promise<RoomRecord | undefined> =>
-  roomsWithIds(context, [id]).executeTakeFirst();
+export const findRoom = ({ db }: Context, id: string): Promise<RoomRecord | undefined> =>
+  db.selectFrom('rooms').select(ROOM_COLUMNS).where('id', '=', id).executeTakeFirst();
 
 /** Every write locks its rooms, then its users, each in id order, so that no two writes wait for each other. */
-export async function lockRooms(tx: Transaction, ids: Iterable<string>): Promise<Map<string, RoomRecord>> {
-  return indexById(await roomsWithIds(tx, ids).orderBy('id').forNoKeyUpdate().execute());
-}
+export const lockRooms = lockerOf<RoomRecord>('rooms', ROOM_COLUMNS);
 
 export const lockRoom = async (tx: Transaction, id: string) => (await lockRooms(tx, [id])).get(id);
 

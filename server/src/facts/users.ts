@@ -1,7 +1,7 @@
 import { requireAccess, type User } from '../platform/caller';
-import { indexById, present } from '../platform/collections';
+import { present } from '../platform/collections';
 import type { Transaction } from '../platform/context';
-import { anyId } from '../platform/database/sql';
+import { lockerOf } from '../platform/database/sql';
 import { Refusal } from '../platform/errors';
 import type { Access } from '@hereabouts/contract';
 import { lockRooms, roomIdsOf, type RoomRecord } from './rooms';
@@ -10,10 +10,7 @@ export const PERSON_COLUMNS = ['users.id', 'users.username', 'users.avatarId'] a
 export const USER_COLUMNS = [...PERSON_COLUMNS, 'users.birthYear', 'users.filterLevel', 'users.status'] as const;
 
 /** Lock any rooms first. */
-export async function lockUsers({ db }: Transaction, ids: Iterable<string>): Promise<Map<string, User>> {
-  const query = db.selectFrom('users').select(USER_COLUMNS).where('id', '=', anyId(ids));
-  return indexById(await query.orderBy('id').forNoKeyUpdate().execute());
-}
+export const lockUsers = lockerOf<User>('users', USER_COLUMNS);
 
 export async function lockUser(tx: Transaction, id: string): Promise<User> {
   const user = (await lockUsers(tx, [id])).get(id);

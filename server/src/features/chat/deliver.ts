@@ -10,16 +10,25 @@ import { noticeLines } from '../notices/line-notices';
 import { noticeMessages } from '../notices/message-notices';
 
 type Audience = { roomId: string; readers: string[] | null; away: string[] | null; noticeDue: string[] | null };
+type Block = { person: string; hidden: string };
 
 /** Read under the rooms' locks, so that nobody hears a word committed after their ban. */
-async function audiencesOf(tx: Transaction, roomIds: Iterable<string>, now: Date): Promise<Audience[]> {
+async function listenersTo(tx: Transaction, added: Message[], now: Date) {
   const since = readersInsideSince(now);
-  const { rows } = await sql<Audience>`
-    select room_id, json_agg(user_id) filter (where inside_at >= ${since}) as readers,
-      json_agg(user_id) filter (where inside_at < ${since}) as away,
-      json_agg(user_id) filter (where notice_due) as notice_due
-    from memberships where room_id = ${anyId(roomIds)} and left_at is null group by room_id`.execute(tx.db);
-  return rows;
+  const roomIds = new Set(added.map((message) => message.roomId));
+  const authorIds = new Set(added.map((message) => message.author.id));
+  const { rows } = await sql<{ audiences: Audience[] | null; blocks: Block[] | null }>`
+    select json_agg(audience) as audiences, (select json_agg(block) from ${blocksAround(authorIds)} block) as blocks
+    from (
+      select room_id as "roomId", array_agg(user_id) filter (where inside_at >= ${since}) as readers,
+        array_agg(user_id) filter (where inside_at < ${since}) as away,
+        array_agg(user_id) filter (where notice_due) as "noticeDue"
+      from memberships where room_id = ${anyId(roomIds)} and left_at is null group by room_id) audience`.execute(tx.db);
+  const { audiences, blocks } = present(rows[0]);
+  const hiddenFrom = new Map<string, Set<string>>();
+  for (const { person, hidden } of blocks ?? [])
+    hiddenFrom.set(person, (hiddenFrom.get(person) ?? new Set<string>()).add(hidden));
+  return { audiences: audiences ?? [], hiddenFrom };
 }
 
 /** Sends each room one event with all that this commit adds to it, and makes the notices. The messages are of one kind. */
@@ -27,14 +36,14 @@ export async function deliver(tx: Transaction, added: Message[], now: Date): Pro
   const areLines = added[0]?.kind === 'system';
   const event = areLines ? 'system:line' : 'message:new';
   const byRoom = groupBy(added, (message) => message.roomId);
-  const hiddenFrom = await blocksAround(tx, new Set(added.map((message) => message.author.id)));
+  const { audiences, hiddenFrom } = await listenersTo(tx, added, now);
   function visibleTo(userId: string, messages: Message[]): Message[] {
     const hidden = hiddenFrom.get(userId);
     return hidden ? messages.filter((message) => !hidden.has(message.author.id)) : messages;
   }
 
   const due: Seat[] = [];
-  for (const { roomId, readers, away, noticeDue } of await audiencesOf(tx, byRoom.keys(), now)) {
+  for (const { roomId, readers, away, noticeDue } of audiences) {
     const messages = present(byRoom.get(roomId));
     const afterSeq = present(messages[0]).seq - 1;
     const range = { roomId, afterSeq, throughSeq: afterSeq + messages.length };

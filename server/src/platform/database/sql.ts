@@ -1,4 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
+import { indexById } from '../collections';
+import type { Transaction } from '../context';
 
 /** The right side of `=` for a list of ids. Unlike `in`, it keeps a statement's text the same for every list. */
 export const anyId = (ids: Iterable<string>) => sql<string>`any(${[...ids]}::uuid[])`;
@@ -13,12 +15,26 @@ export const snakeCase = (name: string) => name.replace(/[A-Z]/g, (letter) => `_
  */
 export function batchOf<Column extends string>(alias: string, columns: Record<Column, SqlType>) {
   const names = Object.keys(columns) as Column[];
-  const tail = sql.raw(`as ${alias} (${names.map(snakeCase).join(', ')}, place)`);
-  const types = names.map((name) => [name, sql.raw(`${columns[name]}[]`)] as const);
-  return (items: readonly Partial<Record<Column, unknown>>[]): RawBuilder<unknown> => {
-    // One array a column, which PostgreSQL reads several times faster than JSON.
-    const arrays = types.map(([name, type]) => sql`${items.map((item) => item[name])}::${type}`);
-    // The limit drops nothing. It has the planner expect one row, and so look each up by key in a table of any size.
-    return sql`(select * from unnest(${sql.join(arrays)}) with ordinality limit ${items.length}) ${tail}`;
-  };
+  // One array a column, which PostgreSQL reads several times faster than JSON. The limit drops nothing: it has the
+  // planner expect one row, and so look each up by key in a table of any size.
+  const between = [
+    '(select * from unnest(',
+    ...names.map(
+      (name, index) => `::${columns[name]}[]${index < names.length - 1 ? ', ' : ') with ordinality limit '}`,
+    ),
+    `) as ${alias} (${names.map(snakeCase).join(', ')}, place)`,
+  ];
+  const template = Object.assign(between, { raw: between });
+  return (items: readonly Partial<Record<Column, unknown>>[]): RawBuilder<unknown> =>
+    sql(template, ...names.map((name) => items.map((item) => item[name])), items.length);
+}
+
+/**
+ * Declares the statement that locks rows by id, in id order. It is put together once, as every write runs it and the
+ * query builder would take longer than the database.
+ */
+export function lockerOf<Locked extends { id: string }>(table: string, columns: readonly string[]) {
+  const select = sql.raw(`select ${columns.map(snakeCase).join(', ')} from ${table}`);
+  return async ({ db }: Transaction, ids: Iterable<string>): Promise<Map<string, Locked>> =>
+    indexById((await sql<Locked>`${select} where id = ${anyId(ids)} order by id for no key update`.execute(db)).rows);
 }
