@@ -188,3 +188,12 @@ describe('reports', () => {
     ]);
   });
 });
+
+test('a repeated report is filed once, and the same complaint about another room is filed too', async () => {
+  const { room, creator, member } = await roomScene(server);
+  const other = await creator.createRoom();
+  const report = ({ id }) => member.call('report', { body: { targetUserId: creator.id, reason: 'spam', roomId: id } });
+  for (const scene of [room, other]) await Promise.all(Array.from({ length: 8 }, () => report(scene)));
+  const filed = await server.sql`select room_id from reports where reporter_id = ${member.id}`;
+  expect(filed.map((row) => row.roomId).sort()).toEqual([room.id, other.id].sort());
+});

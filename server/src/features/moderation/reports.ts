@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { LIMITS, type RouteArguments, type Routes } from '@hereabouts/contract';
 import { findRoom, lockRoom } from '../../facts/rooms';
 import { joinedRoom, seenRoom } from '../../facts/standings';
+import { lockActor } from '../../facts/users';
 import type { User } from '../../platform/caller';
 import { transact, type Context, type Transaction } from '../../platform/context';
 import { fieldRefusal, Refusal } from '../../platform/errors';
@@ -49,6 +50,8 @@ export function fileReport(context: Context, reporter: User, report: Report): Pr
     const target = await tx.db.selectFrom('users').select('id').where('id', '=', targetUserId).executeTakeFirst();
     if (!target) throw new Refusal('not_found');
     const roomId = await sceneOf(tx, reporter, report);
+    // A reporter's reports take turns, so that a repeat sent at the same moment sees the first.
+    await lockActor(tx, reporter.id);
     const [messageId, note] = [report.messageId ?? null, report.note || null];
     const row = { reporterId: reporter.id, targetUserId, reason, roomId, messageId, note };
 
@@ -56,6 +59,7 @@ export function fileReport(context: Context, reporter: User, report: Report): Pr
       .selectFrom('reports')
       .select('id')
       .where((reports) => reports.and({ reporterId: reporter.id, targetUserId, reason, state: 'open' }))
+      .where('roomId', 'is not distinct from', roomId)
       .where('messageId', 'is not distinct from', messageId)
       .where('note', 'is not distinct from', note)
       .executeTakeFirst();
