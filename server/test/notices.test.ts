@@ -1,5 +1,6 @@
 import { MINUTE } from '@hereabouts/contract';
 import { describe, expect, test } from 'vitest';
+import { restoreUser, suspendUser } from '../src/features/account/suspension';
 import { newPlace, north } from './support';
 import { roomScene, suiteServer } from './support/suite';
 
@@ -82,6 +83,15 @@ describe('new messages', () => {
     expect(await reached(member, 'newMessage')).toEqual([2, 2]);
   });
 
+  test('come again after a suspension is undone', async () => {
+    const { room, creator, member } = await roomScene(server);
+    await suspendUser(server.context, member.id);
+    await creator.send(room, 'a');
+    await restoreUser(server.context, member.id);
+    await creator.send(room, 'b');
+    expect(await reached(member, 'newMessage')).toEqual([1, 1]);
+  });
+
   test('come again after the node that had the room on screen dies', async () => {
     const { room, creator, member } = await roomScene(server);
     await server.sql`insert into views values ('of a dead node', ${room.id}, ${member.id}, ${server.clock.now()})`;
@@ -123,4 +133,27 @@ test('a new room notifies only those who can see it now', async () => {
   expect([inside, creator, outside, minor, stale].map((person) => pushes(person, 'nearbyRoom').length)).toEqual([
     1, 0, 0, 0, 0,
   ]);
+});
+
+describe('a lifted ban', () => {
+  async function kindsAfter(acts: string[]) {
+    const { room, creator, member } = await roomScene(server);
+    for (const act of acts) {
+      server.clock.advance(1);
+      if (act === 'leave') await member.leave(room);
+      else if (act === 'block') await member.call('block', { params: { userId: creator.id } });
+      else if (act === 'close') await creator.call('closeRoom', { params: room });
+      else await creator.call(act as 'ban', { params: { id: room.id, userId: member.id } });
+    }
+    return pushes(member, 'moderation').map((push) => push.kind);
+  }
+
+  test('notifies only someone whom that ban took out of the room', async () => {
+    expect(await kindsAfter(['ban', 'unban', 'ban', 'unban'])).toEqual(['banned', 'unbanned']);
+    expect(await kindsAfter(['leave', 'ban', 'unban'])).toEqual([]);
+  });
+
+  test.each(['block', 'close'])('notifies nobody from whom a %s hides the room', async (act) => {
+    expect(await kindsAfter(['ban', act, 'unban'])).toEqual(['banned']);
+  });
 });

@@ -1,6 +1,7 @@
-import { lockUser, lockUserAndRooms } from '../../facts/users';
+import { lockUserAndRooms } from '../../facts/users';
 import type { User } from '../../platform/caller';
 import { transact, type Context, type Transaction } from '../../platform/context';
+import { expectMessagesIn } from '../notices/message-notices';
 import { setRanked } from '../rewards/ranking';
 import { withdrawSuspended } from '../rooms/withdraw-user';
 
@@ -29,5 +30,9 @@ export function suspendUser(context: Context, userId: string): Promise<void> {
 }
 
 export function restoreUser(context: Context, userId: string): Promise<void> {
-  return transact(context, async (tx) => setSuspended(tx, await lockUser(tx, userId), false));
+  return transact(context, async (tx) => {
+    const { user, rooms } = await lockUserAndRooms(tx, userId);
+    await setSuspended(tx, user, false);
+    await expectMessagesIn(tx, userId, rooms);
+  });
 }

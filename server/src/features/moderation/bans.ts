@@ -1,5 +1,6 @@
 import type { RouteArguments, RouteReply, Routes } from '@hereabouts/contract';
 import { sql } from 'kysely';
+import { blockBetween } from '../../facts/blocks';
 import { findRoom } from '../../facts/rooms';
 import type { Seat } from '../../facts/seats';
 import { joinedRoom } from '../../facts/standings';
@@ -7,6 +8,7 @@ import { PERSON_COLUMNS } from '../../facts/users';
 import type { User } from '../../platform/caller';
 import { pageOf } from '../../platform/collections';
 import { transact, type Context } from '../../platform/context';
+import { closingOf } from '../../rules/closing';
 import { toPerson } from '../../rules/people';
 import { notify } from '../notices/notify';
 import { endMembership } from '../rooms/leave-room';
@@ -27,21 +29,25 @@ export function banFromRoom(context: Context, creatorId: string, seat: Seat): Pr
   });
 }
 
+/** Only someone whom this ban took out is told, so that banning and lifting cannot be used to pester anyone. */
 export function liftBan(context: Context, creatorId: string, seat: Seat): Promise<void> {
   return transact(context, async (tx) => {
-    await lockTarget(tx, creatorId, seat);
+    const { room, now } = await lockTarget(tx, creatorId, seat);
     const lifted = await tx.db
       .deleteFrom('bans')
       .where((row) => row.and(seat))
+      .returning('createdAt')
       .executeTakeFirst();
-    if (lifted.numDeletedRows === 0n) return;
+    if (!lifted || closingOf(room, now)) return;
     tx.tell([seat.userId], 'nearby:changed', {});
-    const wasMember = await tx.db
+    const takenOut = await tx.db
       .selectFrom('memberships')
       .select('role')
       .where((row) => row.and(seat))
+      .where('leftAt', '>=', lifted.createdAt)
+      .where((row) => row.not(blockBetween(creatorId, seat.userId)))
       .executeTakeFirst();
-    if (wasMember) await notify(tx, [{ ...seat, kind: 'unbanned' }]);
+    if (takenOut) await notify(tx, [{ ...seat, kind: 'unbanned' }]);
   });
 }
 

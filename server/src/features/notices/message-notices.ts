@@ -22,3 +22,10 @@ export async function noticeMessages(tx: Transaction, dueMembers: Seat[]): Promi
 }
 
 export const expectMessages = (tx: Transaction, members: Seat[]) => setNoticeDue(tx, members, true);
+
+/** For a user who could get no notices for a while, whose flags were spent all the same. */
+export const expectMessagesIn = (tx: Transaction, userId: string, rooms: { id: string }[]) =>
+  expectMessages(
+    tx,
+    rooms.map((room) => ({ roomId: room.id, userId })),
+  );

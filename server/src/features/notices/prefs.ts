@@ -1,7 +1,8 @@
 import type { NoticePrefs } from '@hereabouts/contract';
 import { lockUserAndRooms, lockActor } from '../../facts/users';
+import { requireAccess } from '../../platform/caller';
 import { transact, type Context } from '../../platform/context';
-import { expectMessages } from './message-notices';
+import { expectMessagesIn } from './message-notices';
 import { DEFAULT_PREFS } from './notify';
 
 export async function readPrefs({ db }: Context, userId: string): Promise<NoticePrefs> {
@@ -20,13 +21,9 @@ function store({ db }: Context, userId: string, change: Partial<NoticePrefs> & {
 
 export function changePrefs(context: Context, userId: string, change: Partial<NoticePrefs>): Promise<NoticePrefs> {
   return transact(context, async (tx) => {
-    const { rooms } = await lockUserAndRooms(tx, userId);
-    await lockActor(tx, userId);
-    if (change.newMessage)
-      await expectMessages(
-        tx,
-        rooms.map((room) => ({ roomId: room.id, userId })),
-      );
+    const { user, rooms } = await lockUserAndRooms(tx, userId);
+    requireAccess(user);
+    if (change.newMessage) await expectMessagesIn(tx, userId, rooms);
     return store(tx, userId, change);
   });
 }
