@@ -4,9 +4,17 @@ import { Redis } from 'ioredis';
 import type { Logger } from 'pino';
 import { SetupError } from '../errors';
 
+/** No event holds binary data, and JSON costs less than the adapter's MessagePack. */
+const parser = { encode: JSON.stringify, decode: (bytes: Buffer): unknown => JSON.parse(bytes.toString()) };
+
 /** Carries events between nodes. It holds nothing: a client mends what it missed from the database. */
 export async function linkNodes(url: string, log: Logger) {
-  const publisher = new Redis(url, { lazyConnect: true, enableOfflineQueue: false, retryStrategy: () => SECOND / 2 });
+  const publisher = new Redis(url, {
+    lazyConnect: true,
+    enableOfflineQueue: false,
+    enableAutoPipelining: true,
+    retryStrategy: () => SECOND / 2,
+  });
   const subscriber = publisher.duplicate();
   const clients = [publisher, subscriber];
   const close = () => clients.forEach((client) => client.disconnect());
@@ -39,7 +47,9 @@ export async function linkNodes(url: string, log: Logger) {
     });
 
   return {
-    adapter: createAdapter(lossy(publisher, ['publish']), lossy(subscriber, ['unsubscribe', 'punsubscribe'])),
+    adapter: createAdapter(lossy(publisher, ['publish']), lossy(subscriber, ['unsubscribe', 'punsubscribe']), {
+      parser,
+    }),
     isUp: () => clients.every((client) => client.status === 'ready'),
     close,
   };
