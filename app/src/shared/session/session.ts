@@ -7,6 +7,7 @@ import { queryClient, queryKeys } from '../api/query-client';
 import { tokenVault } from '../api/token-vault';
 import { createListeners } from '../listeners';
 import { readStored } from '../storage/read-stored';
+import { waitAtMost } from '../wait-at-most';
 import { accountStorage, closeAccountStorage, openAccountStorage } from './account-storage';
 
 type Session = {
@@ -69,12 +70,7 @@ export async function endSession() {
 
 /** Revokes the session if the server answers soon, and forgets it here either way. */
 export async function signOut() {
-  await new Promise((resolve) => {
-    const timer = setTimeout(resolve, SIGN_OUT_WAIT);
-    void call('signOut')
-      .then(resolve, resolve)
-      .finally(() => clearTimeout(timer));
-  });
+  await waitAtMost(SIGN_OUT_WAIT, call('signOut'));
   await endSession();
 }
 

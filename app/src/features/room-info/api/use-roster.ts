@@ -1,7 +1,7 @@
 import { cleanToken, LIMITS, type Member, type Person } from '@hereabouts/contract';
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
 import { call, queryKeys } from '@/shared/api';
+import { useSettled } from '@/shared/use-settled';
 
 export type Roster = 'members' | 'banned';
 export type RosterEntry = Member | { user: Person; role: 'banned'; mutedUntil: null };
@@ -14,15 +14,6 @@ const searchTerm = (typed: string) =>
   Array.from(cleanToken(typed).replace(/^@/, ''))
     .slice(0, LIMITS.username.max + 1)
     .join('');
-
-function useSettled(value: string): string {
-  const [settled, setSettled] = useState(value);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(value), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [value]);
-  return settled;
-}
 
 async function readMembers(id: string, after: number | undefined, search: string): Promise<RosterPage> {
   const { members, more, next } = await call('members', {
@@ -39,7 +30,7 @@ async function readBanned(id: string, after: number | undefined): Promise<Roster
 
 /** A room's members or the people banned from it, a page at a time. The server does the searching. */
 export function useRoster(roomId: string, roster: Roster, typed: string) {
-  const search = useSettled(searchTerm(typed));
+  const search = useSettled(searchTerm(typed), TYPING_PAUSE_MS);
   const queryKey = roster === 'members' ? [...queryKeys.members(roomId), search] : queryKeys.bans(roomId);
   const query = useInfiniteQuery({
     queryKey,

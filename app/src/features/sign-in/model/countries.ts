@@ -1,7 +1,7 @@
-import { cleanToken } from '@hereabouts/contract';
 import { getLocales } from 'expo-localization';
 import { getCountries, getCountryCallingCode, isSupportedCountry, type CountryCode } from 'libphonenumber-js';
 import { t } from '@/shared/i18n';
+import { searchForm } from '@/shared/search-form';
 
 export type Country = { code: CountryCode; name: string; dial: string };
 
@@ -17,13 +17,14 @@ export const deviceCountry = (): CountryCode =>
     .map(({ regionCode }) => regionCode ?? '')
     .find((region) => isSupportedCountry(region)) ?? 'US';
 
-const fold = (text: string) => cleanToken(text).normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
-
 /** Countries by name, calling code or two-letter code, in alphabetical order. */
 export function searchCountries(search: string): Country[] {
-  const wanted = fold(search).replace(/^(\+|00)/, '');
+  const wanted = searchForm(search).replace(/^(\+|00)/, '');
   return getCountries()
     .map(describeCountry)
-    .filter(({ code, name, dial }) => fold(name).includes(wanted) || dial.startsWith(wanted) || fold(code) === wanted)
+    .filter(
+      ({ code, name, dial }) =>
+        searchForm(name).includes(wanted) || dial.startsWith(wanted) || searchForm(code) === wanted,
+    )
     .sort((a, b) => a.name.localeCompare(b.name));
 }

@@ -32,6 +32,8 @@ test.each([
   [' KINGDOM', 'GB'],
   ['+82', 'KR'],
   ['0049', 'DE'],
+  ['guinea bissau', 'GW'],
+  ["cote d'ivoire", 'CI'],
 ])('searching countries for %j finds %s', (search, code) => {
   expect(searchCountries(search).map((country) => country.code)).toEqual([code]);
 });
