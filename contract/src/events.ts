@@ -45,9 +45,3 @@ export type ServerPayloads = {
   'inbox:changed': Empty;
 };
 export type ServerEvent = keyof ServerPayloads;
-
-/** The event maps in the form that Socket.IO's types take. */
-export type ClientToServer = {
-  [E in ClientEvent]: (payload: EventInput<E>, acknowledge: (answer: Acknowledgement<E>) => void) => void;
-};
-export type ServerToClient = { [E in ServerEvent]: (payload: ServerPayloads[E]) => void };

@@ -1,12 +1,9 @@
-import { idInput } from '@hereabouts/contract';
+import { byId } from '@hereabouts/contract';
 import type { FastifyInstance } from 'fastify';
-import { z } from 'zod';
 import type { Context } from '../../platform/context';
 import { overloaded, parseInput } from '../../platform/errors';
 import { closeRequest, closeRoom, decideReport, restore, suspend, type Action, type Verdict } from './actions';
 import { CONSOLE } from './visit';
-
-const byId = z.object({ id: idInput });
 
 const VERDICT_OUTCOMES: [Verdict, Action][] = [
   ['dismiss', 'dismiss_report'],

@@ -1,5 +1,5 @@
 /** @jsxImportSource preact */
-import { cleanLine, idInput } from '@hereabouts/contract';
+import { byId, cleanLine, idInput } from '@hereabouts/contract';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { VNode } from 'preact';
 import { z } from 'zod';
@@ -55,7 +55,7 @@ export function servePages(http: FastifyInstance, context: Context): void {
     async ({ state, after }) => <ReportsPage state={state} page={await listReports(context, state, after)} />,
   );
 
-  page(['/reports/:id', 'reports', 'Report'], z.object({ id: idInput }), async ({ id }) => {
+  page(['/reports/:id', 'reports', 'Report'], byId, async ({ id }) => {
     const report = await findReport(context, id);
     return (
       <ReportPage

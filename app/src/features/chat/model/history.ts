@@ -135,5 +135,3 @@ export function createHistory({ queryClient, keyOf, fetchPage, clock }: HistoryD
     },
   };
 }
-
-export type History = ReturnType<typeof createHistory>;

@@ -176,5 +176,3 @@ export function createOutbox(dependencies: OutboxDependencies) {
     },
   };
 }
-
-export type Outbox = ReturnType<typeof createOutbox>;
