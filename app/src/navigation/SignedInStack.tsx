@@ -10,6 +10,7 @@ import { FaultBoundary } from '@/shared/ui';
 import { linking } from './linking';
 import * as sessionHosts from './session-hosts';
 import * as stackScreens from './stack-screens';
+import { useOverlaysLeaveWithScreen } from './use-overlays';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
@@ -20,10 +21,12 @@ export function SignedInStack() {
   const { t } = useTranslation();
   const theme = useTheme();
   const still = useReducedMotion();
+  const overlays = useOverlaysLeaveWithScreen();
   useLiveConnection();
 
   return (
     <NavigationContainer
+      {...overlays}
       linking={linking}
       theme={navigationTheme(theme)}
       documentTitle={{ formatter: () => t('common.appName') }}

@@ -1,2 +1,2 @@
-export { openProfile } from './model/open-profile';
+export { closeProfile, openProfile } from './model/open-profile';
 export { ProfileSheet } from './ProfileSheet';

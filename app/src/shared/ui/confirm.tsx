@@ -23,5 +23,8 @@ export const confirm = ({ title, message, confirmLabel, cancelLabel, destructive
     ),
   );
 
+/** The system's dialog answers Back itself, and cannot be withdrawn. */
+export const withdrawQuestion = () => {};
+
 /** Only the web has a dialog to draw. */
 export const ConfirmHost = () => null;

@@ -14,8 +14,10 @@ function answer(agreed: boolean) {
   usePending.setState({ pending: null });
 }
 
+export const withdrawQuestion = () => answer(false);
+
 export function confirm(question: Question): Promise<boolean> {
-  answer(false);
+  withdrawQuestion();
   return new Promise((resolve) => usePending.setState({ pending: { ...question, resolve } }));
 }
 

@@ -6,7 +6,7 @@ export { Button, type ButtonProps } from './Button';
 export { Card } from './Card';
 export { CardList, type CardListProps } from './CardList';
 export { Chip } from './Chip';
-export { confirm, ConfirmHost } from './confirm';
+export { confirm, ConfirmHost, withdrawQuestion } from './confirm';
 export { FaultBoundary } from './FaultBoundary';
 export { FormField, showProblems } from './FormField';
 export { haptics } from './haptics';
