@@ -208,3 +208,16 @@ test('Tab goes through a long list in order, down and back up', async ({ server,
     }
   }
 });
+
+test('on a small phone one press shows the map, and its caption is never cut by the sheet', async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp(await server.signUp());
+  const drawing = page.getByTestId('unplaced');
+  await expect(drawing).toHaveCSS('opacity', '1');
+  await page.setViewportSize({ width: 320, height: 568 });
+  await expect(drawing).toHaveCSS('opacity', '0');
+  await button(page, 'Show more of the map').click();
+  await expect(drawing).toHaveCSS('opacity', '1');
+});

@@ -17,3 +17,10 @@ export function sheetStops(height: number): [low: number, middle: number, high: 
   const low = Math.min(middle - 1, Math.max(0.15 * height, LEAST));
   return [Math.round(low), Math.round(middle), Math.round(high)];
 }
+
+/** Where the header's button takes the sheet. In a short space it passes over a stop that is hardly any higher. */
+export function nextStop(stops: readonly number[], stop: number): number {
+  const from = stops[stop] ?? 0;
+  const higher = stops.findIndex((height) => height - from >= ROW / 2);
+  return higher >= 0 ? higher : STOP.low;
+}

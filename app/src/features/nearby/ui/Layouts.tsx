@@ -3,7 +3,7 @@ import { useTranslation } from '@/shared/i18n';
 import { usePosition } from '@/shared/position';
 import { useStack } from '@/shared/routes';
 import { Fab, IconButton, useLayout } from '@/shared/ui';
-import { STOP } from '../model/sheet-stops';
+import { nextStop, STOP } from '../model/sheet-stops';
 import type { ListedRoom, Nearby } from '../model/use-nearby';
 import { FilterBar } from './FilterBar';
 import { ListHeader } from './ListHeader';
@@ -49,7 +49,8 @@ type SheetProps = { height: number; stops: number[]; stop: number; onStop: (stop
 export function SheetLayout({ nearby, onOpen, ...sheet }: Props & SheetProps) {
   const { t } = useTranslation();
   const { compact } = useLayout();
-  const atTop = sheet.stop === STOP.high;
+  const next = nextStop(sheet.stops, sheet.stop);
+  const atTop = next === STOP.low;
 
   const header = (
     <ListHeader nearby={nearby}>
@@ -58,7 +59,7 @@ export function SheetLayout({ nearby, onOpen, ...sheet }: Props & SheetProps) {
         label={t(atTop ? 'nearby.moreMap' : 'nearby.moreList')}
         color="quiet"
         size={20}
-        onPress={() => sheet.onStop(atTop ? STOP.low : sheet.stop + 1)}
+        onPress={() => sheet.onStop(next)}
       />
     </ListHeader>
   );
