@@ -20,6 +20,7 @@ export { EmptyState, ErrorState, LoadingState, QueryState } from './States';
 export { SwitchRow } from './SwitchRow';
 export { Text, type TextProps } from './Text';
 export { TextField, type TextFieldProps } from './TextField';
+export { TitleBadge } from './TitleBadge';
 export { toast, ToastHost } from './Toast';
 export { Touchable, type TouchableProps } from './Touchable';
 export { useCountdown } from './use-countdown';

@@ -4,7 +4,7 @@ import { Image } from 'expo-image';
 import { View } from 'react-native';
 import { serverUrl } from '@/shared/api';
 import { useTranslation } from '@/shared/i18n';
-import { Avatar, Badge, Text } from '@/shared/ui';
+import { Avatar, Text, TitleBadge } from '@/shared/ui';
 
 const BADGE_SIZE = { width: 48, height: 48 };
 
@@ -27,7 +27,7 @@ export function ProfileFacts({ profile }: { profile: PublicProfile }) {
         <Text role="heading" variant="headlineSmall" className="max-w-full text-center">
           {username}
         </Text>
-        {title && <Badge tone="warning" icon="trophy" label={t(`people.titles.${title}`)} />}
+        {title && <TitleBadge title={title} />}
       </View>
       <View className="flex-row items-center rounded-lg bg-sunken py-3">
         <Figure value={points.toLocaleString(i18n.language)} label={t('people.points', { count: points })} />

@@ -1,14 +1,9 @@
-import { PALETTES, type Standing, type Title, type Tone } from '@hereabouts/contract';
+import { PALETTES, type Standing } from '@hereabouts/contract';
 import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { useTranslation } from '@/shared/i18n';
-import { Avatar, Badge, Card, Text, type Glyph } from '@/shared/ui';
+import { Avatar, Badge, Card, Text, TitleBadge } from '@/shared/ui';
 
-const TITLE_LOOKS: Record<Title, { tone: Tone; icon: Glyph }> = {
-  'World Champion': { tone: 'warning', icon: 'trophy' },
-  Elite: { tone: 'info', icon: 'star' },
-  Contender: { tone: 'neutral', icon: 'ribbon' },
-};
 const PODIUM = 3;
 /** The accent is yellow in both themes. */
 const ON_ACCENT = { color: PALETTES.light.text };
@@ -47,7 +42,7 @@ export function StandingRow({ standing: { rank, user, points, title }, mine, onP
         </Text>
         <View className="flex-row flex-wrap items-center gap-1">
           {mine && <Badge tone="brand" label={t('rewards.you')} />}
-          {title && <Badge {...TITLE_LOOKS[title]} label={t(`people.titles.${title}`)} />}
+          {title && <TitleBadge title={title} />}
           {rank === null && !title && (
             <Text variant="bodySmall" color="quiet">
               {t('rewards.noRankLine')}
