@@ -53,7 +53,7 @@ export const preferences = {
   deleteMessages: 'Your messages stay in their rooms under the name “deleted user”.',
   deleteRooms: 'The rooms you created close.',
   deleteKept:
-    'If a suspension, a ban or a block stands against your account, a one-way hash of your number is kept for 30 days, so that signing up again brings it back.',
+    'If a suspension, a ban or a block stands against your account, a one-way hash of your number is kept for 30 days, so that they still apply if you sign up again.',
   deleteWord: 'DELETE',
   deletePrompt: 'Type {{word}} to confirm',
   deleteForever: 'Delete my account',
