@@ -32,6 +32,8 @@ export const LIMITS = {
   reportsToHide: 3,
 
   openRoomsPerCreator: 20,
+  /** Open ones and those closed in the last 24 hours. */
+  recentRoomsPerCreator: 100,
   roomsPerUser: 200,
   blocksPerUser: 1000,
   socketsPerUser: 20,

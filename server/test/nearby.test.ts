@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { isInside, METRES_PER_DEGREE, MINUTE, wrapLongitude } from '@hereabouts/contract';
+import { DAY, isInside, METRES_PER_DEGREE, MINUTE, wrapLongitude } from '@hereabouts/contract';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { reachBox } from '../src/features/rooms/create-room';
@@ -208,6 +208,16 @@ describe('creating a room', () => {
   test('as 18+ is for adults', async () => {
     const minor = await server.signUp({ at: newPlace(), birthYear: server.clock.now().getUTCFullYear() - 18 });
     expect(await outcome(minor.createRoom({ adult: true }))).toBe('forbidden');
+  });
+
+  test('stops at 100 rooms in a day, closed ones included', async () => {
+    const ana = await server.signUp({ at: newPlace() });
+    await plant(ana.id, Array(99).fill({ center: newPlace(), radiusM: 50 }));
+    await server.sql`update rooms set closed_at = created_at, close_reason = 'manual' where creator_id = ${ana.id}`;
+    expect([await outcome(ana.createRoom()), await outcome(ana.createRoom())]).toEqual(['ok', 'rate_limited']);
+    server.clock.advance(DAY);
+    await ana.ping();
+    expect(await outcome(ana.createRoom())).toBe('ok');
   });
 
   test('stops at 20 open rooms, even in a race', async () => {

@@ -10,6 +10,7 @@ import { settledTerms } from '../../rules/joining';
 import { isAdult } from '../../rules/people';
 import { isFresh, reachOf, type Placed } from '../../rules/position';
 import { hasListedWord, maskListedWords } from '../../rules/profanity';
+import { earlier } from '../../rules/time';
 import { notify } from '../notices/notify';
 import { awardPoints } from '../rewards/award-points';
 import { tellOnlookers } from './onlookers';
@@ -23,16 +24,20 @@ export function reachBox(room: Placed): string {
 }
 
 async function requireRoomToSpare({ db }: Transaction, creatorId: string, now: Date): Promise<void> {
+  const { openRoomsPerCreator, recentRoomsPerCreator, closedRoomKeptFor } = LIMITS;
   const rooms = await db
     .selectFrom('rooms')
     .select(['closedAt', 'closeReason', 'lastActivityAt', 'creatorOutsideSince'])
     .where('creatorId', '=', creatorId)
-    .where('closedAt', 'is', null)
+    .where((room) => room.or([room('closedAt', 'is', null), room('closedAt', '>', earlier(now, closedRoomKeptFor))]))
     .execute();
-  if (rooms.filter((room) => !closingOf(room, now)).length < LIMITS.openRoomsPerCreator) return;
-  throw new Refusal('limit_reached', {
-    message: `You have ${LIMITS.openRoomsPerCreator} open rooms. Close one first.`,
-  });
+  if (rooms.filter((room) => !closingOf(room, now)).length >= openRoomsPerCreator) {
+    throw new Refusal('limit_reached', { message: `You have ${openRoomsPerCreator} open rooms. Close one first.` });
+  }
+  // Every new room notifies its neighbours, and a closed one is still listed and pinged for a day.
+  if (rooms.length >= recentRoomsPerCreator) {
+    throw new Refusal('rate_limited', { message: `You have had ${recentRoomsPerCreator} rooms in the last day.` });
+  }
 }
 
 export async function createRoom(context: Context, creatorId: string, input: NewRoom): Promise<RoomDetail> {
