@@ -9,11 +9,13 @@ const RUN_ONCE = [
   'server/test/{hosting,rules}/**/*.test.ts',
   'server/test/profanity*.test.ts',
 ];
-const onEachDatabase = { ...patience, include: ['server/test/**/*.test.ts'], exclude: RUN_ONCE };
+// Each file has its own server and database, so files can share a process and skip loading it all again.
+const onEachDatabase = { ...patience, isolate: false, include: ['server/test/**/*.test.ts'], exclude: RUN_ONCE };
 
 // The embedded database has one connection, which hides races, so the server's tests also run on PostgreSQL.
 export default defineConfig({
   test: {
+    maxWorkers: '100%',
     projects: [
       { test: { ...patience, name: 'once', include: RUN_ONCE, globalSetup: 'server/test/support/build-setup.ts' } },
       { test: { ...onEachDatabase, name: 'embedded' } },

@@ -47,7 +47,14 @@ async function compress(file: string): Promise<void> {
 }
 
 async function buildWeb(folder: string): Promise<void> {
-  if (!(await run('npx expo export --platform web --output-dir ../dist/web', 'app', EXPO_ENV))) process.exit(1);
+  let seconds = 0;
+  const progress = setInterval(
+    () => console.log(`  ${(seconds += 10)} s (the first time takes a minute or two)`),
+    10_000,
+  );
+  const options = { folder: 'app', env: EXPO_ENV, quiet: true };
+  if (!(await run('npx expo export --platform web --output-dir ../dist/web', options))) process.exit(1);
+  clearInterval(progress);
   await Promise.all(
     filesIn(folder)
       .filter((file) => COMPRESSIBLE.test(file))

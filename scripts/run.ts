@@ -6,13 +6,27 @@ export const ROOT = path.resolve(import.meta.dirname, '..');
 /** Expo otherwise asks its own servers about versions, and reports usage. */
 export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
-/** Runs a command line with its output shown. Resolves to whether it succeeded. */
-export function run(command: string, folder = '.', env: Record<string, string> = {}): Promise<boolean> {
+export type RunOptions = {
+  folder?: string;
+  env?: Record<string, string>;
+  /** Holds the output back, and shows it only if the command fails. */
+  quiet?: boolean;
+};
+
+/** Runs a command line. Resolves to whether it succeeded. */
+export function run(command: string, { folder = '.', env, quiet }: RunOptions = {}): Promise<boolean> {
   const child = spawn(command, {
     cwd: path.join(ROOT, folder),
     env: { ...process.env, ...env },
-    stdio: 'inherit',
+    stdio: quiet ? ['ignore', 'pipe', 'pipe'] : 'inherit',
     shell: true,
   });
-  return new Promise((resolve) => child.on('close', (status) => resolve(status === 0)));
+  const held: Buffer[] = [];
+  for (const stream of [child.stdout, child.stderr]) stream?.on('data', (bytes: Buffer) => held.push(bytes));
+  return new Promise((resolve) =>
+    child.on('close', (status) => {
+      if (status !== 0) process.stderr.write(Buffer.concat(held));
+      resolve(status === 0);
+    }),
+  );
 }

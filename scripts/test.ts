@@ -1,6 +1,6 @@
 // Runs every check, and goes on after one fails, so that a run shows all that is wrong.
 import { findBrowser } from '../e2e/support/browser';
-import { run } from './run';
+import { run, type RunOptions } from './run';
 import { hasPostgres } from './services/postgres';
 import { hasRedis } from './services/redis';
 
@@ -10,24 +10,25 @@ const missing = [
   !hasRedis() && 'the tests of several nodes: neither Redis nor Valkey is installed',
 ].filter(Boolean);
 
-const steps = [
-  { name: 'Build', command: 'npm run --silent build' },
-  { name: 'Lint', command: 'npm run --silent lint' },
-  { name: 'Types', command: 'npm run --silent types' },
-  { name: 'Server tests', command: `npx vitest run ${hasPostgres() ? '' : '--project once --project embedded'}` },
-  { name: 'App tests, iOS and Android', command: 'npx jest', folder: 'app' },
-  ...(findBrowser() ? [{ name: 'Browser tests', command: 'npx playwright test -c e2e' }] : []),
-];
-
 const results: string[] = [];
 let failed = false;
-for (const { name, command, folder } of steps) {
+
+async function step(name: string, command: string, options?: RunOptions): Promise<void> {
   console.log(`\n── ${name} ──`);
   const startedAt = performance.now();
-  const passed = await run(command, folder);
+  const passed = await run(command, options);
   failed ||= !passed;
   results.push(`${passed ? 'ok    ' : 'FAILED'}  ${name} (${Math.round((performance.now() - startedAt) / 1000)} s)`);
 }
+
+await Promise.all([
+  step('Lint', 'npm run --silent lint', { quiet: true }),
+  step('Types', 'npm run --silent types', { quiet: true }),
+  step('Build', 'npm run --silent build'),
+]);
+await step('Server tests', `npx vitest run ${hasPostgres() ? '' : '--project once --project embedded'}`);
+await step('App tests, iOS and Android', 'npx jest', { folder: 'app' });
+if (findBrowser()) await step('Browser tests', 'npx playwright test -c e2e');
 
 console.log(`\n${results.join('\n')}`);
 for (const tests of missing) console.log(`Skipped ${tests}.`);
