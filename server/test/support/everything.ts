@@ -6,11 +6,9 @@ import type { TestServer } from './server';
 export async function fillWithEverything(server: TestServer) {
   const center = { lat: 51.5, lng: -0.125 };
   const spot = { lat: 51.500_123_45, lng: -0.125_543_21 };
-  const people = [];
-  for (const [index, username] of ['ana', 'Ben', 'cleo', 'dev', 'gone'].entries()) {
-    people.push(await server.signUp({ username, phone: `+1201555010${index}`, at: spot }));
-  }
-  const [ana, ben, cleo, dev, gone] = people;
+  const person = (username: string, last: number) => server.signUp({ username, phone: `+1201555010${last}`, at: spot });
+  const [ana, ben, cleo] = [await person('ana', 0), await person('Ben', 1), await person('cleo', 2)];
+  const [dev, gone] = [await person('dev', 3), await person('gone', 4)];
   await ana.call('setAvatar', {
     body: await sharp({ create: { width: 9, height: 9, channels: 3, background: 'red' } })
       .png()
@@ -25,7 +23,7 @@ export async function fillWithEverything(server: TestServer) {
     password: 'secret',
     guestsAllowed: true,
   });
-  for (const person of [ben, cleo, gone]) await person.join(room, { password: 'secret', asGuest: person === cleo });
+  for (const joiner of [ben, cleo, gone]) await joiner.join(room, { password: 'secret', asGuest: joiner === cleo });
   await outcome(dev.join(room, { password: 'wrong' }));
   await ana.send(room, 'Tab\tand \\ and 😀', 'first\u2028id');
   const rude = await ben.send(room, 'oh shit');
