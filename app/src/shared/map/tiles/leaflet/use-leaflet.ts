@@ -43,12 +43,12 @@ export function useLeaflet(props: TileDrawingProps) {
   const fail = useEffectEvent(onTilesFail);
   useEffect(() => {
     if (!map) return;
-    const batch = { loaded: 0, failed: 0 };
+    // Tiles that did load excuse nothing: a server can start refusing in the middle of a batch.
+    let failed = 0;
     const tiles = tileLayer(tilesUrl, { maxZoom: TILE.maxZoom })
-      .on('loading', () => Object.assign(batch, { loaded: 0, failed: 0 }))
-      .on('tileload', () => batch.loaded++)
-      .on('tileerror', () => batch.failed++)
-      .on('load', () => batch.failed > 1 && batch.loaded === 0 && fail())
+      .on('loading', () => (failed = 0))
+      .on('tileerror', () => failed++)
+      .on('load', () => failed > 1 && fail())
       .addTo(map);
     return () => void tiles.remove();
   }, [map, tilesUrl]);
