@@ -40,6 +40,8 @@ export default defineConfig(
       'import/resolver': { typescript: { project: 'app/tsconfig.json' } },
     },
     rules: {
+      // Workspaces share one node_modules, where an undeclared package resolves by luck.
+      'import/no-extraneous-dependencies': ['error', { includeTypes: true }],
       // The compiler and the bundlers check these, and they make linting parse every dependency.
       'import/namespace': 'off',
       'import/default': 'off',
