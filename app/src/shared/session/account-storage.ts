@@ -4,9 +4,12 @@ import { STORAGE_KEYS } from '../storage/keys';
 const PREFIX = STORAGE_KEYS.accountPrefix;
 let writable = true;
 
+const storedKeys = async () => (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(PREFIX));
+
 /** Storage that is erased at sign-out. It has the shape that zustand's `createJSONStorage` takes. */
 export const accountStorage = {
   getItem: (key: string) => AsyncStorage.getItem(PREFIX + key),
+  keys: async () => (await storedKeys()).map((key) => key.slice(PREFIX.length)),
   removeItem: (key: string) => AsyncStorage.removeItem(PREFIX + key),
   async setItem(key: string, value: string) {
     if (writable) await AsyncStorage.setItem(PREFIX + key, value);
@@ -16,7 +19,7 @@ export const accountStorage = {
 /** Erases it, and drops writes from work that finishes late, so that the next account inherits nothing. */
 export async function closeAccountStorage() {
   writable = false;
-  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(PREFIX));
+  const keys = await storedKeys();
   if (keys.length > 0) await AsyncStorage.multiRemove(keys);
 }
 
