@@ -133,6 +133,19 @@ describe('deletion', () => {
     expect([await outcome(again.join(room)), await outcome(again.join(theirs))]).toEqual(['banned', 'not_found']);
   });
 
+  test('shows nobody what was said behind a block, and that block keeps no hash of the blocked number', async () => {
+    const { room, creator, member, visitor } = await roomScene(server);
+    await visitor.join(room);
+    await member.call('block', { params: { userId: visitor.id } });
+    await member.send(room, 'Not for everyone');
+    await member.call('deleteMe');
+    const sees = async (person) => JSON.stringify(await person.history(room)).includes('Not for everyone');
+    expect([await sees(creator), await sees(visitor)]).toEqual([true, false]);
+
+    await visitor.call('deleteMe');
+    expect(await server.sql`select 1 from former_accounts where user_id = ${visitor.id}`).toEqual([]);
+  });
+
   test('keeps the hash of a number only while something stands against it, and for 30 days at most', async () => {
     const [blocker, blocked, soon, late] = await Promise.all([1, 2, 3, 4].map(() => server.signUp()));
     await blocker.call('block', { params: { userId: blocked.id } });

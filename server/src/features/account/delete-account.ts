@@ -1,7 +1,6 @@
 import { lockUserAndRooms } from '../../facts/users';
 import { transact, type Context } from '../../platform/context';
 import { endSessionsOf } from '../auth/sessions';
-import { forgetBlocksBy } from '../moderation/carry-over';
 import { forgetNoticesOf } from '../notices/inbox';
 import { forgetRewardsOf } from '../rewards/score';
 import { withdrawDeleted } from '../rooms/withdraw-user';
@@ -9,7 +8,10 @@ import { keepFormerAccount } from './former-accounts';
 
 const ERASED = { phone: null, username: null, avatarId: null, birthYear: null, status: 'deleted' } as const;
 
-/** Messages, lines and others' notices name their author by id alone, so emptying the user's row renames them all. */
+/**
+ * Messages, lines and others' notices name their author by id alone, so emptying the user's row renames them all. Their
+ * blocks stay, or those whom they blocked could now read what was said behind the block.
+ */
 export function deleteAccount(context: Context, userId: string): Promise<void> {
   return transact(context, async (tx) => {
     const { user, rooms } = await lockUserAndRooms(tx, userId);
@@ -26,7 +28,6 @@ export function deleteAccount(context: Context, userId: string): Promise<void> {
     await tx.db.deleteFrom('supportRequests').where('userId', '=', userId).execute();
     await endSessionsOf(tx, userId);
     await withdrawDeleted(tx, { ...user, ...ERASED }, rooms);
-    await forgetBlocksBy(tx, userId);
     await forgetRewardsOf(tx, userId);
     await forgetNoticesOf(tx, userId);
   });
