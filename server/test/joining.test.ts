@@ -118,7 +118,10 @@ describe('guests', () => {
     expect(await outcome(visitor.join(room, { password }))).toBe('outside');
     await visitor.ping(at);
     expect(await outcome(visitor.join(room))).toBe('password_required');
+    const otherDevice = await visitor.connect();
     expect(await visitor.join(room, { password })).toMatchObject({ myRole: 'member', memberCount: 3 });
+    await otherDevice.settle();
+    expect(otherDevice.heard('room:changed')).toEqual([{ roomId: room.id }]);
     expect(await points(visitor)).toBe(5);
     expect((await lines(creator, room)).filter((line) => line.includes(visitor.username))).toHaveLength(1);
     expect((await visitor.join(room, { asGuest: true })).myRole).toBe('member');

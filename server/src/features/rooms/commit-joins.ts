@@ -74,6 +74,9 @@ export async function commitJoins(tx: Transaction, attempts: JoinAttempt[]): Pro
       lines.push(draftLine(room, user, 'joined', now));
       room.memberCount++;
       roomCounts.set(userId, roomCount + 1);
+    } else {
+      // A guest who becomes a member makes no line, from which their other devices would learn of it.
+      tx.tell([userId], 'room:changed', { roomId });
     }
     const role = asGuest ? 'guest' : 'member';
     // Only the right password resets the count: skipping it as a guest must not buy more guesses.
