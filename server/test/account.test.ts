@@ -30,6 +30,13 @@ describe('an avatar', () => {
     expect(red).toBeGreaterThan(blue + 200);
   });
 
+  test('that is transparent is laid on white', async () => {
+    const body = await picture(40, 20, 'transparent').png().toBuffer();
+    const { avatarUrl } = await (await server.signUp()).call('setAvatar', { body });
+    const { channels } = await sharp(await download(avatarUrl)).stats();
+    expect(channels.map(({ min }) => min)).toEqual([255, 255, 255]);
+  });
+
   test('that is no photo, or is too large in bytes or pixels, is refused with the reason, and the old one stays', async () => {
     const ana = await server.signUp();
     const png = await picture(40, 20, 'transparent').png().toBuffer();
@@ -50,7 +57,6 @@ describe('an avatar', () => {
       code: 'too_large',
     });
     expect((await ana.call('me')).avatarUrl).toBe(avatarUrl);
-    expect((await sharp(await download(avatarUrl)).metadata()).hasAlpha).toBe(true);
 
     expect((await ana.call('removeAvatar')).avatarUrl).toBeNull();
     expect((await fetch(server.url + avatarUrl)).status).toBe(404);

@@ -21,7 +21,7 @@ async function loadSharp() {
 }
 let sharpLoaded: ReturnType<typeof loadSharp> | undefined;
 
-/** An upright, small square with no metadata: a phone's photo says where it was taken. */
+/** An upright, small, opaque square with no metadata: a phone's photo says where it was taken. */
 async function toAvatar(bytes: Uint8Array): Promise<Buffer> {
   const sharp = await (sharpLoaded ??= loadSharp());
   const { pixels, side } = LIMITS.avatar;
@@ -29,7 +29,7 @@ async function toAvatar(bytes: Uint8Array): Promise<Buffer> {
     const image = sharp(bytes, { limitInputPixels: false, failOn: 'error' });
     const { width, height } = await image.metadata();
     if (width * height > pixels) throw fieldRefusal('image', 'too_many_pixels', 'too_large');
-    return await image.autoOrient().resize(side, side).webp().toBuffer();
+    return await image.autoOrient().resize(side, side).flatten({ background: 'white' }).webp().toBuffer();
   } catch (error) {
     throw error instanceof Refusal ? error : fieldRefusal('image', 'not_an_image');
   }
