@@ -159,26 +159,63 @@ describe('tokens', () => {
     expect(await outcome(openSocket(server.url, { not: 'text' }))).toBe('unauthorized');
   });
 
-  test('refreshes made at once, or after a lost reply, get the same new token', async () => {
+  test('refreshes made at once, or long after a lost reply, get the same new token', async () => {
     const { refreshToken } = (await server.signUp()).tokens;
     const pairs = await Promise.all([1, 2, 3, 4, 5].map(() => refresh(refreshToken)));
-    server.clock.advance(MINUTE);
+    server.clock.advance(89 * DAY);
     pairs.push(await refresh(refreshToken));
     expect(new Set([refreshToken, ...pairs.map((pair) => pair.refreshToken)]).size).toBe(2);
-    expect(await outcome(meWith(pairs[0].accessToken))).toBe('ok');
+    expect(await outcome(meWith(pairs.at(-1).accessToken))).toBe('ok');
     expect(JSON.stringify(await server.sql`select sessions::text from sessions`)).not.toContain(
       Buffer.from(pairs[0].refreshToken).toString('hex'),
     );
+    server.clock.advance(89 * DAY);
+    expect(await outcome(refresh(pairs[0].refreshToken))).toBe('ok');
   });
 
-  test('an old refresh token used after the grace ends the session', async () => {
+  test('a refresh token used after its successor ends the session', async () => {
     const { refreshToken } = (await server.signUp()).tokens;
-    const next = await refresh(refreshToken);
-    server.clock.advance(3 * MINUTE);
+    const next = await refresh((await refresh(refreshToken)).refreshToken);
     expect([await outcome(refresh(refreshToken)), await outcome(refresh(next.refreshToken))]).toEqual([
       'unauthorized',
       'unauthorized',
     ]);
+  });
+
+  test("a refresh token that names a user in place of a session leaves that user's sockets alone", async () => {
+    const ana = await server.signUp();
+    const { socket, settle } = await ana.socket();
+    expect(await outcome(refresh(`${ana.id}.made-up`))).toBe('unauthorized');
+    await settle();
+    expect(socket.connected).toBe(true);
+  });
+
+  test('an expired access token can end its session, and do nothing else', async () => {
+    const { accessToken, refreshToken } = (await server.signUp()).tokens;
+    server.clock.advance(30 * DAY);
+    const call = httpClient(
+      () => server.url,
+      () => accessToken,
+    );
+    expect([await outcome(call('deleteMe')), await outcome(call('signOut'))]).toEqual(['unauthorized', 'ok']);
+    expect(await outcome(refresh(refreshToken))).toBe('unauthorized');
+  });
+
+  test('a push token is erased when the session that registered it ends, and not with another', async () => {
+    const phone = await server.signUp();
+    const another = () => server.signUp({ phone: phone.phone });
+    const stored = async () =>
+      (await server.sql`select push_token as token from notification_prefs where user_id = ${phone.id}`)[0].token;
+    await phone.call('setPushToken', { body: { token: 'phone' } });
+    await (await another()).call('signOut');
+    expect(await stored()).toBe('phone');
+    await phone.call('signOut');
+    expect(await stored()).toBeNull();
+
+    await (await another()).call('setPushToken', { body: { token: 'idle tablet' } });
+    server.clock.advance(91 * DAY);
+    await server.sweep();
+    expect(await stored()).toBeNull();
   });
 
   test('a session ends after 90 idle days', async () => {

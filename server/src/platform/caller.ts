@@ -8,7 +8,7 @@ export type User = Pick<Row<'users'>, 'id' | 'username' | 'avatarId' | 'birthYea
 export type Caller = User & { sessionId: string };
 
 /** Turns an access token into its caller, or refuses. */
-export type Authenticate = (token: unknown) => Promise<Caller>;
+export type Authenticate = (token: unknown, options?: { evenIfExpired: boolean }) => Promise<Caller>;
 
 /** Why a user may not make a call that needs this access, if they may not. */
 export function accessRefusal(user: User, access: Access = 'profile'): Refusal | null {

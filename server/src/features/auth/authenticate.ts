@@ -23,7 +23,7 @@ export function createAuthenticator(context: Context): Authenticate {
     const callers = await callersOf(context, sessionIds);
     return sessionIds.map((id) => callers.get(id) ?? new Refusal('unauthorized'));
   }, 0);
-  return async (token) => callerOf(await sessionIdOf(token));
+  return async (token, options) => callerOf(await sessionIdOf(token, options?.evenIfExpired));
 }
 
 /** Closes any socket that outlived its session, as one can when the order to cut it is lost between nodes. */

@@ -1,17 +1,21 @@
 import { randomUUID } from 'node:crypto';
-import { DAY, MINUTE, type TokenPair } from '@hereabouts/contract';
+import { DAY, idInput, type TokenPair } from '@hereabouts/contract';
 import { transact, type Context, type Transaction } from '../../platform/context';
+import { anyId } from '../../platform/database/sql';
 import { Refusal } from '../../platform/errors';
 import { hashToken, randomToken } from '../../platform/secrets';
 import { earlier } from '../../rules/time';
 import { issueAccessToken } from './access-tokens';
 
-/** How long the token before the current one still works, so that a lost reply or a second tab signs nobody out. */
-const GRACE = 2 * MINUTE;
 const IDLE_LIFETIME = 90 * DAY;
 
+/** A refresh token names its session, so that one whose hash is no longer stored can still be traced to it. */
+const refreshTokenOf = (sessionId: string, secret: string) => `${sessionId}.${secret}`;
+const sessionNamedBy = (token: string) => idInput.safeParse(token.split('.')[0]).data;
+
 export async function openSession(tx: Transaction, userId: string): Promise<TokenPair> {
-  const [id, refreshToken] = [randomUUID(), randomToken()];
+  const id = randomUUID();
+  const refreshToken = refreshTokenOf(id, randomToken());
   await tx.db
     .insertInto('sessions')
     .values({ id, userId, tokenHash: hashToken(refreshToken), rotatedAt: tx.clock.now() })
@@ -19,22 +23,33 @@ export async function openSession(tx: Transaction, userId: string): Promise<Toke
   return { accessToken: await issueAccessToken(tx, userId, id), refreshToken };
 }
 
-export async function endSession(context: Context, sessionId: string): Promise<void> {
-  await transact(context, async (tx) => {
-    await tx.db.deleteFrom('sessions').where('id', '=', sessionId).execute();
-    tx.afterCommit(() => tx.realtime.cut(sessionId));
-  });
+const deleteSessions = ({ db }: Context) => db.deleteFrom('sessions').returning(['id', 'userId']);
+
+/** A device whose session is gone hears nothing more: neither on its sockets nor by push. */
+async function silenceDevices(tx: Transaction, ended: { id: string; userId: string }[]): Promise<void> {
+  if (ended.length === 0) return;
+  await tx.db
+    .updateTable('notificationPrefs')
+    .set({ pushToken: null, pushSessionId: null })
+    .where('userId', '=', anyId(ended.map(({ userId }) => userId)))
+    .where('pushSessionId', '=', anyId(ended.map(({ id }) => id)))
+    .execute();
+  for (const { id } of ended) tx.afterCommit(() => tx.realtime.cut(id));
+}
+
+export function endSession(context: Context, sessionId: string): Promise<void> {
+  return transact(context, async (tx) =>
+    silenceDevices(tx, await deleteSessions(tx).where('id', '=', sessionId).execute()),
+  );
 }
 
 export async function endSessionsOf(tx: Transaction, userId: string): Promise<void> {
-  await tx.db.deleteFrom('sessions').where('userId', '=', userId).execute();
-  tx.afterCommit(() => tx.realtime.cut(userId));
+  await silenceDevices(tx, await deleteSessions(tx).where('userId', '=', userId).execute());
 }
 
+/** A token works until its successor has been used. Until then, the reply that carried the successor may have been lost. */
 export async function refreshSession(context: Context, token: string): Promise<TokenPair> {
   const hash = hashToken(token);
-  // Derived from the old token, so that everyone who presents it within the grace gets the same new one.
-  const refreshToken = context.secrets.sign('refresh tokens', token).toString('base64url');
   const session = await transact(context, async (tx) => {
     const found = await tx.db
       .selectFrom('sessions')
@@ -42,21 +57,27 @@ export async function refreshSession(context: Context, token: string): Promise<T
       .where((row) => row.or([row('tokenHash', '=', hash), row('previousHash', '=', hash)]))
       .forUpdate()
       .executeTakeFirst();
-    if (!found) return null;
     const now = tx.clock.now();
-    const isCurrent = found.tokenHash.equals(hash);
-    // After the grace, an old token means that two parties hold the session, and neither can be trusted.
-    if (found.rotatedAt < earlier(now, isCurrent ? IDLE_LIFETIME : GRACE)) return endSession(tx, found.id);
-    if (isCurrent) {
-      const rotated = { tokenHash: hashToken(refreshToken), previousHash: hash, rotatedAt: now };
-      await tx.db.updateTable('sessions').set(rotated).where('id', '=', found.id).execute();
+    if (!found || found.rotatedAt < earlier(now, IDLE_LIFETIME)) {
+      // A token whose successor was used means that two parties hold the session, and neither can be trusted.
+      const id = found?.id ?? sessionNamedBy(token);
+      if (id) await endSession(tx, id);
+      return null;
     }
-    return found;
+    // Derived from the old token, so that everyone who presents it gets the same new one.
+    const refreshToken = refreshTokenOf(found.id, tx.secrets.sign('refresh tokens', token).toString('base64url'));
+    const rotated = { tokenHash: hashToken(refreshToken), previousHash: hash, rotatedAt: now };
+    await tx.db.updateTable('sessions').set(rotated).where('id', '=', found.id).execute();
+    return { ...found, refreshToken };
   });
   if (!session) throw new Refusal('unauthorized');
-  return { accessToken: await issueAccessToken(context, session.userId, session.id), refreshToken };
+  const { id, userId, refreshToken } = session;
+  return { accessToken: await issueAccessToken(context, userId, id), refreshToken };
 }
 
-export async function forgetIdleSessions({ db, clock }: Context): Promise<void> {
-  await db.deleteFrom('sessions').where('rotatedAt', '<', earlier(clock.now(), IDLE_LIFETIME)).execute();
+export function forgetIdleSessions(context: Context): Promise<void> {
+  const idleSince = earlier(context.clock.now(), IDLE_LIFETIME);
+  return transact(context, async (tx) =>
+    silenceDevices(tx, await deleteSessions(tx).where('rotatedAt', '<', idleSince).execute()),
+  );
 }

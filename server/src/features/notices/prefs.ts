@@ -1,7 +1,8 @@
 import type { NoticePrefs } from '@hereabouts/contract';
 import { lockUserAndRooms, lockActor } from '../../facts/users';
-import { requireAccess } from '../../platform/caller';
+import { requireAccess, type Caller } from '../../platform/caller';
 import { transact, type Context } from '../../platform/context';
+import { Refusal } from '../../platform/errors';
 import { expectMessagesIn } from './message-notices';
 import { DEFAULT_PREFS } from './notify';
 
@@ -10,7 +11,11 @@ export async function readPrefs({ db }: Context, userId: string): Promise<Notice
   return stored ?? DEFAULT_PREFS;
 }
 
-function store({ db }: Context, userId: string, change: Partial<NoticePrefs> & { pushToken?: string }) {
+function store(
+  { db }: Context,
+  userId: string,
+  change: Partial<NoticePrefs> & { pushToken?: string; pushSessionId?: string },
+) {
   return db
     .insertInto('notificationPrefs')
     .values({ ...DEFAULT_PREFS, ...change, userId })
@@ -28,10 +33,18 @@ export function changePrefs(context: Context, userId: string, change: Partial<No
   });
 }
 
-export function registerPushToken(context: Context, userId: string, pushToken: string): Promise<void> {
+/** The token lasts as long as the session that registers it. */
+export function registerPushToken(
+  context: Context,
+  { id: userId, sessionId }: Caller,
+  pushToken: string,
+): Promise<void> {
   return transact(context, async (tx) => {
     await lockActor(tx, userId);
-    await store(tx, userId, { pushToken });
+    // Locked, so that a sign-out at the same moment either erases the token or refuses it.
+    const session = tx.db.selectFrom('sessions').select('id').where('id', '=', sessionId).forKeyShare();
+    if (!(await session.executeTakeFirst())) throw new Refusal('unauthorized');
+    await store(tx, userId, { pushToken, pushSessionId: sessionId });
     tx.afterCommit(() => tx.push.register(pushToken));
   });
 }

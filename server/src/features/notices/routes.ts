@@ -6,7 +6,7 @@ import { changePrefs, readPrefs, registerPushToken } from './prefs';
 export function serveNotices(api: Api, context: Context): void {
   api.route('noticePrefs', ({ caller }) => readPrefs(context, caller.id));
   api.route('setNoticePrefs', ({ caller, body }) => changePrefs(context, caller.id, body));
-  api.route('setPushToken', ({ caller, body }) => registerPushToken(context, caller.id, body.token));
+  api.route('setPushToken', ({ caller, body }) => registerPushToken(context, caller, body.token));
   api.route('inbox', ({ caller }) => listInbox(context, caller.id));
   api.route('readInbox', ({ caller, body }) => markRead(context, caller.id, body.ids));
 

@@ -147,7 +147,7 @@ export type Tables = {
     reportId: string | null;
     createdAt: Date;
   };
-  notificationPrefs: NoticePrefs & { userId: string; pushToken: string | null };
+  notificationPrefs: NoticePrefs & { userId: string; pushToken: string | null; pushSessionId: string | null };
   inbox: {
     id: Generated<string>;
     userId: string;

@@ -38,7 +38,9 @@ export function routeServer(http: FastifyInstance, context: Context, authenticat
         if (route.method !== 'GET' && !context.realtime.linked()) throw overloaded();
         if (name === 'requestCode' || name === 'verifyCode') backstop.forAddress(name, request.ip);
         if (route.access === 'public') return;
-        const caller = await authenticate(BEARER.exec(request.headers.authorization ?? '')?.[1]);
+        const token = BEARER.exec(request.headers.authorization ?? '')?.[1];
+        // A device that signed out while offline says so later, and has kept no token that could do more.
+        const caller = await authenticate(token, { evenIfExpired: name === 'signOut' });
         requireAccess(caller, route.access);
         backstop.forUser(name, caller.id);
         request.setDecorator('caller', caller);
