@@ -5,7 +5,7 @@ import { QueryClient, QueryObserver } from '@tanstack/react-query';
 import fc from 'fast-check';
 import { expect, test, vi } from 'vitest';
 import { startDelivery } from '../../app/src/features/chat/model/delivery';
-import { manualClock } from '../../app/src/features/chat/test/samples';
+import { manualClock, storageOn } from '../../app/src/features/chat/test/samples';
 import { ApiError } from '../../app/src/shared/api/api-error';
 import { createListeners } from '../../app/src/shared/listeners';
 import { createConnection } from '../../app/src/shared/realtime/create-connection';
@@ -37,10 +37,7 @@ function deviceOf(person: TestPerson, roomId: string, clock: ReturnType<typeof m
       clock,
       ping,
       keyOf: (id) => ['messages', id],
-      storage: {
-        getItem: async (key) => disk.get(key) ?? null,
-        setItem: async (key, text) => void disk.set(key, text),
-      },
+      storage: storageOn(disk),
       newId: randomUUID,
       isConnected: connection.isConnected,
       onConnected: (handler) => connection.onChange((connected) => connected && handler()),

@@ -45,14 +45,14 @@ export function startDelivery(dependencies: DeliveryDependencies) {
       outbox.reconnected();
     }),
   ];
-  void outbox.open();
+  const opened = outbox.open();
 
   function stop() {
     subscriptions.forEach((unsubscribe) => unsubscribe());
     outbox.close();
   }
 
-  return { history, outbox, stop };
+  return { history, outbox, opened, stop };
 }
 
 export type Delivery = ReturnType<typeof startDelivery>;

@@ -1,11 +1,15 @@
 import { MINUTE, SECOND } from '@hereabouts/contract';
 import storedV1 from '../test/outbox-v1.json';
-import { idle, manualClock, message, ROOM_ID } from '../test/samples';
+import { idle, manualClock, message, ROOM_ID, storageOn } from '../test/samples';
 import { createOutbox } from './outbox';
-import { decodeOutbox } from './stored-outbox';
+import { storedOutbox } from './stored-outbox';
 
-async function openOutbox({ stored = null as string | null, connected = true } = {}) {
-  const link = { connected, stored };
+const bodiesOn = async (disk) => (await storedOutbox(storageOn(disk)).load()).map(({ body }) => body);
+const diskOfV1 = (stored = storedV1) => new Map([['outbox', JSON.stringify(stored)]]);
+const BODIES_OF_V1 = storedV1.entries.map(({ body }) => body);
+
+async function openOutbox({ disk = new Map(), connected = true, idPrefix = 'c' } = {}) {
+  const link = { connected };
   const clock = manualClock();
   const wire: string[] = [];
   const refusals: object[] = [];
@@ -18,16 +22,16 @@ async function openOutbox({ stored = null as string | null, connected = true } =
   const onRefused = jest.fn();
   let ids = 0;
   const outbox = createOutbox({
-    storage: { getItem: async () => link.stored, setItem: async (_key, value) => void (link.stored = value) },
+    storage: storageOn(disk),
     isConnected: () => link.connected,
-    newId: () => `c${++ids}`,
+    newId: () => `${idPrefix}${++ids}`,
     onSent: () => {},
     ...{ send, ping, clock, onRefused },
   });
   await outbox.open();
   await idle();
   return {
-    ...{ outbox, link, clock, wire, refusals, ping, send, onRefused },
+    ...{ outbox, disk, clock, wire, refusals, ping, send, onRefused },
     states: () => outbox.store.getState().entries.map(({ body, failure }) => [body, failure?.code ?? 'waiting']),
     async say(...bodies) {
       bodies.forEach((body) => outbox.add(ROOM_ID, body));
@@ -42,12 +46,42 @@ async function openOutbox({ stored = null as string | null, connected = true } =
 }
 
 test('a queue built offline is stored, and goes out in order after a ping', async () => {
-  const { say, link, wire, reconnect } = await openOutbox({ connected: false });
+  const { say, disk, wire, reconnect } = await openOutbox({ connected: false });
   await say('one', 'two');
-  expect(decodeOutbox(link.stored).map(({ body }) => body)).toEqual(['one', 'two']);
+  expect(await bodiesOn(disk)).toEqual(['one', 'two']);
   await reconnect();
   expect(wire).toEqual(['ping', 'one', 'two']);
-  expect(decodeOutbox(link.stored)).toEqual([]);
+  expect(disk.size).toBe(0);
+});
+
+test('two tabs on one storage lose none of each other’s messages', async () => {
+  const one = await openOutbox({ connected: false });
+  const two = await openOutbox({ connected: false, disk: one.disk, idPrefix: 'b' });
+  await one.say('first');
+  two.clock.jump(SECOND);
+  await two.say('second');
+  expect(await bodiesOn(one.disk)).toEqual(['first', 'second']);
+  await two.reconnect();
+  expect(await bodiesOn(one.disk)).toEqual(['first']);
+});
+
+test('a message deleted in one tab is not stored again by another', async () => {
+  const one = await openOutbox({ connected: false });
+  await one.say('regretted');
+  await one.clock.advance(6 * MINUTE);
+  const two = await openOutbox({ connected: false, disk: one.disk, idPrefix: 'b' });
+  one.outbox.discard('c1');
+  await two.say('later');
+  expect(await bodiesOn(one.disk)).toEqual(['later']);
+});
+
+test('a stored queue keeps its order when the clock stands still or goes back', async () => {
+  const { say, clock, disk } = await openOutbox({ connected: false });
+  const bodies = Array.from({ length: 11 }, (_, index) => `number ${index}`);
+  await say(...bodies);
+  clock.jump(-MINUTE);
+  await say('last');
+  expect(await bodiesOn(disk)).toEqual([...bodies, 'last']);
 });
 
 test('the whole queue waits as long as the rate limit says', async () => {
@@ -132,26 +166,34 @@ test('a message that turns up in history leaves the outbox, even after it expire
 });
 
 test('nothing is sent or stored after sign-out', async () => {
-  const { outbox, say, link, refusals, clock, wire } = await openOutbox();
+  const { outbox, say, disk, refusals, clock, wire } = await openOutbox();
   refusals.push({ code: 'offline' });
   await say('one');
   outbox.close();
-  link.stored = null;
+  disk.clear();
   await clock.advance(10 * MINUTE);
-  expect([wire, link.stored]).toEqual([['one'], null]);
+  expect([wire, disk.size]).toEqual([['one'], 0]);
 });
 
 test('an outbox stored by version 1 opens, and only its recent message goes by itself', async () => {
-  const { wire, states } = await openOutbox({ stored: JSON.stringify(storedV1) });
+  const { wire, states, disk } = await openOutbox({ disk: diskOfV1() });
   expect(wire).toEqual(['ping', 'Queued a minute ago 🎪']);
   expect(states()).toEqual([
     ['Refused while muted', 'muted'],
     ['Queued six minutes ago', 'expired'],
   ]);
+  expect(await bodiesOn(disk)).toEqual(['Refused while muted', 'Queued six minutes ago']);
 });
 
-test('damaged storage costs only what is damaged', () => {
-  expect(decodeOutbox('{"version":1,"entr')).toEqual([]);
-  const entries = [{ body: 5 }, ...storedV1.entries];
-  expect(decodeOutbox(JSON.stringify({ version: 1, entries }))).toEqual(storedV1.entries);
+test('an outbox stored by version 1 stays whole when the disk fills up as it is moved', async () => {
+  const disk = diskOfV1();
+  const setItem = jest.fn().mockImplementationOnce(storageOn(disk).setItem).mockRejectedValue(new Error('full'));
+  expect(await storedOutbox({ ...storageOn(disk), setItem }).load()).toMatchObject(storedV1.entries);
+  expect(await bodiesOn(disk)).toEqual(BODIES_OF_V1);
+});
+
+test('damaged storage costs only what is damaged', async () => {
+  const disk = diskOfV1({ version: 1, entries: [{ body: 5 }, ...storedV1.entries] });
+  disk.set('outbox.cut-short', '{"version":1,"entr');
+  expect(await bodiesOn(disk)).toEqual(BODIES_OF_V1);
 });

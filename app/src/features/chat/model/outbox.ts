@@ -2,10 +2,10 @@ import { LIMITS, SECOND, type EventInput, type Message } from '@hereabouts/contr
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import type { Clock } from './clock';
-import { decodeOutbox, encodeOutbox, OUTBOX_KEY, type Outgoing, type SendFailure } from './stored-outbox';
+import { storedOutbox, type Outgoing, type SendFailure, type Storage } from './stored-outbox';
 
 export type OutboxDependencies = {
-  storage: { getItem: (key: string) => Promise<string | null>; setItem: (key: string, value: string) => Promise<void> };
+  storage: Storage;
   send: (payload: EventInput<'message:send'>) => Promise<{ message: Message }>;
   ping: () => Promise<unknown>;
   isConnected: () => boolean;
@@ -15,7 +15,7 @@ export type OutboxDependencies = {
   onRefused: (entry: Outgoing, failure: SendFailure) => void;
 };
 
-export const EXPIRED = 'expired';
+const EXPIRED = 'expired';
 /** These say nothing about the message itself, so it stays in the queue. */
 const PASSING = new Set(['offline', 'unavailable', 'internal', 'unauthorized', 'rate_limited']);
 const LONGEST_BACKOFF = 15 * SECOND;
@@ -24,10 +24,13 @@ const errorSchema = z
   .object({ code: z.string(), retryAfter: z.number().optional(), until: z.string().optional() })
   .catch({ code: 'internal' });
 
+const holds = (entries: Outgoing[], clientId: string) => entries.some((entry) => entry.clientId === clientId);
+
 /** One account's unsent messages. They go one at a time, in order, as the rate limit spans all rooms. */
 export function createOutbox(dependencies: OutboxDependencies) {
   const { storage, send, ping, isConnected, newId, clock, onSent, onRefused } = dependencies;
   const store = createStore<{ entries: Outgoing[] }>(() => ({ entries: [] }));
+  const stored = storedOutbox(storage);
   let phase: 'new' | 'open' | 'closed' = 'new';
   let flushing = false;
   let pingFirst = false;
@@ -41,11 +44,13 @@ export function createOutbox(dependencies: OutboxDependencies) {
   // The age is absolute, so that setting the device's clock back keeps nothing alive.
   const timeLeft = ({ queuedAt }: Outgoing) => LIMITS.outboxKeptFor - Math.abs(clock.now() - queuedAt);
 
+  /** Stores only what changed, as another tab may know better about the rest. */
   function save(next: Outgoing[]) {
+    const before = entries();
     store.setState({ entries: next });
-    if (phase !== 'open') return;
-    // A full disk must not stop what can still be sent from memory.
-    storage.setItem(OUTBOX_KEY, encodeOutbox(next)).catch(() => undefined);
+    if (phase === 'closed') return;
+    for (const entry of next) if (!before.includes(entry)) stored.put(entry);
+    for (const { clientId } of before) if (!holds(next, clientId)) stored.remove(clientId);
     watchExpiry();
   }
 
@@ -128,7 +133,9 @@ export function createOutbox(dependencies: OutboxDependencies) {
   }
 
   function enqueue(entry: Pick<Outgoing, 'clientId' | 'roomId' | 'body'>) {
-    save([...without(entry.clientId), { ...entry, queuedAt: clock.now(), failure: null }]);
+    const queuedAt = clock.now();
+    const order = Math.max(queuedAt, ...entries().map((earlier) => earlier.order + 1));
+    save([...without(entry.clientId), { ...entry, queuedAt, order, failure: null }]);
     void flush();
   }
 
@@ -144,10 +151,10 @@ export function createOutbox(dependencies: OutboxDependencies) {
     reconnected,
 
     async open() {
-      const stored = decodeOutbox(await storage.getItem(OUTBOX_KEY).catch(() => null));
+      const loaded = await stored.load();
       if (phase !== 'new') return;
       phase = 'open';
-      save([...stored, ...entries()]);
+      store.setState({ entries: [...loaded.filter(({ clientId }) => !holds(entries(), clientId)), ...entries()] });
       reconnected();
     },
 

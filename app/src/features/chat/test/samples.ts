@@ -1,6 +1,7 @@
 import type { Message, MessagePage, MessageRange, RoomDetail } from '@hereabouts/contract';
 import type { Clock } from '../model/clock';
 import type { PageQuery } from '../model/paging';
+import type { Storage } from '../model/stored-outbox';
 
 export const ROOM_ID = '7b0c6f1e-3c55-4f0a-9d57-0a4c1f6f2b11';
 export const person = (username: string) => ({ id: `id-${username}`, username, avatarUrl: null });
@@ -96,3 +97,11 @@ export function manualClock(start = Date.UTC(2027, 2, 1, 12)) {
   }
   return { ...clock, advance, jump: (ms: number) => void (now += ms) };
 }
+
+/** Storage over a map, which several outboxes can share as browser tabs do. */
+export const storageOn = (disk: Map<string, string>): Storage => ({
+  keys: async () => [...disk.keys()].sort(),
+  getItem: async (key) => disk.get(key) ?? null,
+  setItem: async (key, value) => void disk.set(key, value),
+  removeItem: async (key) => void disk.delete(key),
+});
