@@ -76,6 +76,34 @@ test.each([
   expect(queries()).toHaveLength(requests);
 });
 
+test.each([
+  ['a ping tells of it', (history) => history.catchUpTo(ROOM_ID, 100_000)],
+  ['nothing tells of its length', (history) => history.rereadAll()],
+])('a reader further up keeps their messages after a long absence when %s, until they come down', async (_, notice) => {
+  const { room, history, settle, held } = await openRoom(30);
+  const comeDown = history.keepPlace(ROOM_ID);
+  room.lastSeq = 100_000;
+  notice(history);
+  await settle();
+  expect(held().slice(0, 30)).toEqual(seqs(1, 30));
+  comeDown();
+  await settle();
+  expect(held()).toEqual(seqs(99_951, 100_000));
+});
+
+test('a reader further up and far behind fetches nothing for each new message, and a block still applies', async () => {
+  const { room, history, settle, held, queries } = await openRoom(30);
+  history.keepPlace(ROOM_ID);
+  room.lastSeq = 1000;
+  history.receive(ROOM_ID, range(999, 1000));
+  await settle();
+  expect(queries()).toEqual([]);
+  room.visible = (seq) => seq !== 2;
+  history.replace(null);
+  await settle();
+  expect(held().slice(0, 3)).toEqual([1, 3, 4]);
+});
+
 test('pages with nothing visible are passed over until there is something to read', async () => {
   const { held } = await openRoom(400, (seq) => seq <= 30);
   expect(held()).toEqual(seqs(1, 30));

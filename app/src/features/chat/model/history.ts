@@ -27,6 +27,8 @@ export function createHistory({ queryClient, keyOf, fetchPage, clock }: HistoryD
   // Bound to the cache entry, so that an answer which outlives it (after a sign-out, say) is written nowhere.
   const entries = new WeakMap<object, Loaded>();
 
+  const scrolledBack = new Set<string>();
+
   const queryOf = (roomId: string) => cache.find<Timeline>({ queryKey: keyOf(roomId) });
 
   function loaded(roomId: string): Loaded | undefined {
@@ -44,6 +46,7 @@ export function createHistory({ queryClient, keyOf, fetchPage, clock }: HistoryD
         read: () => query.state.data,
         write: (timeline) => query.setData(timeline, { manual: true }),
         fetchPage: (page) => fetchPage(roomId, page),
+        keepsPlace: () => scrolledBack.has(roomId),
       }),
     };
     entries.set(query, room);
@@ -124,6 +127,16 @@ export function createHistory({ queryClient, keyOf, fetchPage, clock }: HistoryD
         if (room.query.isActive()) void request(room, 'reread');
         else queryClient.removeQueries({ queryKey: keyOf(room.roomId) });
       }
+    },
+
+    /** Holds back any jump to the newest page while the reader is further up. Returns its own undoing. */
+    keepPlace(roomId: string) {
+      scrolledBack.add(roomId);
+      return () => {
+        scrolledBack.delete(roomId);
+        const room = loaded(roomId);
+        if (room?.query.state.data && isBehind(room.query.state.data)) void request(room, 'newer');
+      };
     },
 
     /** Bounds the memory of a chat that is left open at its end. */

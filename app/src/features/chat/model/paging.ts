@@ -1,11 +1,13 @@
 import { LIMITS, type Message, type MessagePage } from '@hereabouts/contract';
-import { timelineOf, trimmedTo, withNewer, type Timeline } from './timeline';
+import { timelineOf, trimmedTo, withLastSeq, withNewer, type Timeline } from './timeline';
 
 export type PageQuery = { before?: number; after?: number; limit?: number };
 type FetchPage = (query: PageQuery) => Promise<MessagePage>;
+/** `keepsPlace` is true while the reader has scrolled back, when the held messages must stay. */
+type Reader = { fetchPage: FetchPage; keepsPlace: () => boolean };
 
 /** Further behind than this, start again from the newest page and leave the rest to scrolling back. */
-export const LONGEST_CATCH_UP = 2 * LIMITS.page.max;
+const LONGEST_CATCH_UP = 2 * LIMITS.page.max;
 const LONGEST_REREAD = 10 * LIMITS.page.max;
 const SCREENFUL = 20;
 const MOST_PAGES_BACK = 5;
@@ -16,24 +18,27 @@ export const fillsScreen = (messages: Message[]): boolean =>
 
 export const readNewest = async (fetchPage: FetchPage): Promise<Timeline> => timelineOf(await fetchPage({}));
 
-async function readOn(fetchPage: FetchPage, start: Timeline, held: Timeline): Promise<Timeline> {
-  if (held.lastSeq - held.throughSeq > LONGEST_CATCH_UP) return readNewest(fetchPage);
+async function readOn({ fetchPage, keepsPlace }: Reader, start: Timeline, held: Timeline): Promise<Timeline> {
+  const farBehind = held.lastSeq - held.throughSeq > LONGEST_CATCH_UP;
+  if (farBehind && !keepsPlace()) return readNewest(fetchPage);
+  const end = held.throughSeq + (farBehind ? 0 : LONGEST_CATCH_UP);
   let timeline = start;
-  while (timeline.throughSeq - held.throughSeq < LONGEST_CATCH_UP) {
+  while (timeline.throughSeq < end) {
     const page = await fetchPage({ after: timeline.throughSeq, limit: LIMITS.page.max });
     timeline = withNewer(timeline, page);
     if (!page.more) return timeline;
   }
-  return readNewest(fetchPage);
+  // Left behind on purpose: the rest is read once the reader comes down to the end.
+  return keepsPlace() ? withLastSeq(timeline, timeline.throughSeq + 1) : readNewest(fetchPage);
 }
 
 /** Reads what follows the held messages. */
-export const readNewer = (fetchPage: FetchPage, held: Timeline) => readOn(fetchPage, held, held);
+export const readNewer = (reader: Reader, held: Timeline) => readOn(reader, held, held);
 
 /** Reads the held messages afresh, and what follows them. */
-export function readAgain(fetchPage: FetchPage, held: Timeline): Promise<Timeline> {
+export function readAgain(reader: Reader, held: Timeline): Promise<Timeline> {
   const { afterSeq, hasOlder } = trimmedTo(held, LONGEST_REREAD);
-  return readOn(fetchPage, timelineOf({ messages: [], afterSeq, throughSeq: afterSeq, more: hasOlder }), held);
+  return readOn(reader, timelineOf({ messages: [], afterSeq, throughSeq: afterSeq, more: hasOlder }), held);
 }
 
 /** Reads back from `afterSeq` as one page. A page can hold little that is visible, so this may take several. */

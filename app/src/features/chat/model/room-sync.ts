@@ -9,13 +9,14 @@ type Dependencies = {
   read: () => Timeline | undefined;
   write: (timeline: Timeline) => void;
   fetchPage: (query: PageQuery) => Promise<MessagePage>;
+  keepsPlace: () => boolean;
 };
 
 /**
  * Does one room's fetches one at a time, so that an answer never overwrites a later one. A need is met by a single
  * reading, even one that leaves the timeline behind: someone long outside the boundary can read no further.
  */
-export function createRoomSync({ read, write, fetchPage }: Dependencies) {
+export function createRoomSync({ read, write, fetchPage, keepsPlace }: Dependencies) {
   const needs = new Set<Need>();
   let running: Promise<Timeline> | null = null;
   let lastSeqBeforeFirstPage = 0;
@@ -35,7 +36,7 @@ export function createRoomSync({ read, write, fetchPage }: Dependencies) {
       const page = await readOlder(fetchPage, held.afterSeq);
       write(withOlder(read() ?? held, page));
     } else if (need === 'reread' || isBehind(held)) {
-      const fresh = await (need === 'reread' ? readAgain : readNewer)(fetchPage, held);
+      const fresh = await (need === 'reread' ? readAgain : readNewer)({ fetchPage, keepsPlace }, held);
       write(replacedBy(read() ?? held, fresh));
     }
   }

@@ -36,6 +36,7 @@ export function Conversation({ room, isMember }: { room: RoomDetail; isMember: b
       onOpenAuthor={openAuthor}
       onLoadOlder={loadOlder}
       onFollow={() => history.trim(room.id)}
+      onAway={() => history.keepPlace(room.id)}
       loading={isFetching}
       footer={
         <View className="pb-3">

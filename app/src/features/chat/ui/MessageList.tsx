@@ -1,6 +1,6 @@
 import type { Message } from '@hereabouts/contract';
 import { FlashList } from '@shopify/flash-list';
-import type { PropsWithChildren, ReactElement } from 'react';
+import { useEffect, useEffectEvent, type PropsWithChildren, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '@/shared/i18n';
 import { Button, Chip } from '@/shared/ui';
@@ -20,6 +20,8 @@ type Props = {
   onLoadOlder?: () => void;
   /** Called as rows arrive while the reader is at the end. */
   onFollow: () => void;
+  /** Called when the reader scrolls back. What it returns is called when they are at the end again. */
+  onAway: () => () => void;
 };
 
 const FROM_THE_END = { startRenderingFromBottom: true };
@@ -43,9 +45,11 @@ function Cell({ index, children }: PropsWithChildren<{ index: number }>) {
   return <View ref={useReadingOrder(index)}>{children}</View>;
 }
 
-export function MessageList({ rows, loading, footer, onOpenAuthor, onLoadOlder, onFollow }: Props) {
+export function MessageList({ rows, loading, footer, onOpenAuthor, onLoadOlder, onFollow, onAway }: Props) {
   const { t } = useTranslation();
   const { listProps, onFrameLayout, covered, atStart, away, unseen, follow } = useFollowing(rows, onFollow);
+  const reportAway = useEffectEvent(onAway);
+  useEffect(() => (away ? reportAway() : undefined), [away]);
 
   return (
     <View className="flex-1" onLayout={onFrameLayout}>
