@@ -1,5 +1,5 @@
 import { act, configure, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { call } from '@/shared/api';
+import { call, queryClient } from '@/shared/api';
 import { ME, renderInApp } from '../../../test/render';
 import { openProfile, ProfileSheet } from '.';
 
@@ -55,4 +55,21 @@ test('a report needs a reason, outlasts closing the sheet, and carries the messa
   await waitFor(() => expect(button('Send report')).toBeNull());
   const body = { targetUserId: ANA.id, reason: 'spam', note: 'third time today', roomId: 'room-1', messageId: 'm7' };
   expect(change.mock.calls).toEqual([['report', { body }]]);
+});
+
+test('a report that is answered late leaves the next one open and as typed', async () => {
+  const change = await open();
+  let answer;
+  change.mockImplementation(() => new Promise((resolve) => (answer = resolve)));
+  fireEvent.press(button('Report'));
+  fireEvent.press(screen.getByRole('radio', { name: 'Spam' }));
+  fireEvent.press(button('Send report'));
+  await waitFor(() => expect(change).toHaveBeenCalled());
+
+  act(() => openProfile({ userId: 'id-bo' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Report' }));
+  fireEvent.changeText(screen.getByLabelText('Note (optional)'), 'and this one');
+  await act(async () => answer({}));
+  await waitFor(() => expect(queryClient.isMutating()).toBe(0));
+  expect(screen.getByLabelText('Note (optional)').props.value).toBe('and this one');
 });

@@ -19,7 +19,7 @@ export function ProfileSheet() {
       key={target.userId}
       target={target}
       draft={drafts[target.userId] ?? BLANK_REPORT}
-      onDraft={(draft) => setDrafts({ ...drafts, [target.userId]: draft })}
+      onDraft={(draft) => setDrafts((all) => ({ ...all, [target.userId]: draft }))}
     />
   );
 }

@@ -64,3 +64,16 @@ test('a password that is too short is not sent, and one that fails to save stays
   expect(change).toHaveBeenCalledTimes(1);
   expect(screen.getByLabelText('Password').props.value).toBe('abcd');
 });
+
+test('a failure to save the password is not shown again after Cancel', async () => {
+  await openInfo({ myRole: 'creator' }, jest.fn().mockRejectedValue(new ApiError('offline')));
+  fireEvent.press(button('Password and guests'));
+  fireEvent.press(screen.getByRole('radio', { name: 'With a password' }));
+  fireEvent.changeText(screen.getByLabelText('Password'), 'abcd');
+  fireEvent.press(button('Save'));
+  await screen.findByText(/No connection/);
+  fireEvent.press(button('Cancel'));
+  fireEvent.press(button('Password and guests'));
+  await waitFor(() => expect(screen.queryByText(/No connection/)).toBeNull());
+  expect(button('Save')).toBeDisabled();
+});

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { call } from '@/shared/api';
 import { errorText, useTranslation } from '@/shared/i18n';
 import { Banner, Button, Chip, haptics, Text, TextField, toast } from '@/shared/ui';
-import { closeProfile, type ProfileTarget } from '../model/open-profile';
+import { closeProfile, useOpenProfile, type ProfileTarget } from '../model/open-profile';
 
 export type ReportDraft = { reason: ReportReason | null; note: string };
 export const BLANK_REPORT: ReportDraft = { reason: null, note: '' };
@@ -25,7 +25,8 @@ export function ReportForm({ target, draft, onDraft, onBack }: Props) {
       haptics.success();
       toast(t('people.reported'));
       onDraft(BLANK_REPORT);
-      closeProfile();
+      // By now the sheet may be showing someone else.
+      if (useOpenProfile.getState().target?.userId === userId) closeProfile();
     },
   });
 

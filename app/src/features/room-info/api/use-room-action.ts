@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { queryClient, queryKeys } from '@/shared/api';
 import { confirm, haptics, toast } from '@/shared/ui';
 
-export type RoomAction = {
+type RoomAction = {
   /** Tells which of several buttons is busy. */
   name: string;
   run: () => Promise<unknown>;

@@ -30,6 +30,7 @@ export function AccessSheet({ room, open, onClose }: { room: RoomDetail; open: b
   function discard() {
     setEdited(null);
     setSubmitted(false);
+    save.reset();
     onClose();
   }
 
