@@ -18,6 +18,12 @@ async function scrollBy(page: Page, distance: number) {
   await settle(page);
 }
 
+/** Scrolls up from the end, once the list has come to rest there. */
+async function scrollBack(page: Page, steps: number) {
+  await settle(page);
+  for (let step = 0; step < steps; step++) await scrollBy(page, -440);
+}
+
 /** The text and position of the bubble nearest the middle of the list. */
 const middleBubble = (page: Page) =>
   bubbles(page).evaluateAll((all) => {
@@ -47,7 +53,7 @@ test('reading 40 rows back, the same row stays put while 5 messages arrive, and 
   await fillHistory(server, scene.room, scene.creator, 200);
   const page = await scene.openChat(scene.member);
   await expect(line(page, 200)).toBeInViewport();
-  for (let step = 0; step < 5; step++) await scrollBy(page, -440);
+  await scrollBack(page, 5);
   const place = await middleBubble(page);
   expect(parseInt(place.text.slice(5))).toBeLessThanOrEqual(160);
 
@@ -69,7 +75,7 @@ test('an older page arrives without moving what is being read, back to the first
   let release;
   const held = new Promise((resolve) => (release = resolve));
   await page.route(/messages\?before=/, (route) => held.then(() => route.continue()));
-  for (let step = 0; step < 7; step++) await scrollBy(page, -440);
+  await scrollBack(page, 7);
   await expect(button(page, 'Earlier messages')).toHaveAttribute('aria-busy', 'true');
   const place = await middleBubble(page);
 
@@ -78,10 +84,10 @@ test('an older page arrives without moving what is being read, back to the first
   await settle(page);
   expect(await middleBubble(page)).toEqual(place);
 
-  await expect(async () => {
-    await scrollBy(page, -600);
-    await expect(page.getByText(/^(Today|Yesterday)$/).first()).toBeInViewport({ timeout: 1 });
-  }).toPass({ intervals: [0] });
+  const firstDay = page.getByText(/^(Today|Yesterday)$/).first();
+  while (!(await firstDay.isVisible())) await scrollBy(page, -600);
+  await scrollBy(page, -10_000);
+  await expect(line(page, 1)).toBeInViewport();
   await say(page, 'Read it all');
   await expect(page.getByText('Read it all')).toBeInViewport();
 });
@@ -100,7 +106,7 @@ test('the reading place outlasts a visit to Room info and a reconnect', async ({
   const link = socketLink();
   const page = await scene.openChat(scene.member, { prepare: link.prepare });
   await expect(line(page, 200)).toBeInViewport();
-  for (let step = 0; step < 3; step++) await scrollBy(page, -440);
+  await scrollBack(page, 3);
   const place = await middleBubble(page);
 
   await openRoomInfo(page);
@@ -136,6 +142,29 @@ test('a chat left open follows a thousand messages, and after a long absence rea
   link.up = true;
   await expect(line(page, 20_000)).toBeInViewport({ ratio: 1 });
   expect(reads.length).toBeLessThan(15);
+});
+
+test('a reader further up keeps their place through a long absence, and the pill leads to the newest', async ({
+  server,
+  scene,
+}) => {
+  const { creator, room } = scene;
+  await fillHistory(server, room, creator, 200);
+  const link = socketLink();
+  const page = await scene.openChat(scene.member, { prepare: link.prepare });
+  await expect(line(page, 200)).toBeInViewport();
+  await scrollBack(page, 2);
+  const { text } = await middleBubble(page);
+
+  await link.cut();
+  await fillHistory(server, room, creator, 2000);
+  await creator.send(room, 'the newest');
+  link.up = true;
+  await button(page, /^\d+ new messages$/).waitFor();
+  await settle(page);
+  expect((await middleBubble(page)).text).toBe(text);
+  await button(page, /^\d+ new messages$/).click();
+  await expect(page.getByText('the newest')).toBeInViewport({ ratio: 1 });
 });
 
 test('on a small phone, a word of 1,000 letters stays inside the window', async ({ scene }) => {

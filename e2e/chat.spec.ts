@@ -50,6 +50,16 @@ test('a draft outlasts a reload and a change of layout', async ({ scene }) => {
   await expectAccessible(page);
 });
 
+test('two tabs show one draft, so neither writes over the other’s', async ({ scene }) => {
+  const one = await scene.openChat(scene.member);
+  const two = await one.context().newPage();
+  await two.goto(one.url());
+  await composer(two).fill('begun');
+  await expect(composer(one)).toHaveValue('begun');
+  await say(two, 'begun and sent');
+  await expect(composer(one)).toHaveValue('');
+});
+
 test('joins collapse into one line, and the header counts them', async ({ server, scene }) => {
   const page = await scene.openChat(scene.creator);
   await fillMembers(server, scene.room, 'fan', 40);

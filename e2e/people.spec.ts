@@ -77,8 +77,8 @@ test('a third report hides that one message from strict readers as they watch, a
   await expectAccessible(standard);
   await button(standard, 'Send report').click();
 
-  await expect(bubbles(strict)).toHaveText(['Welcome']);
   await expect(standard.getByText('Report sent.')).toBeVisible();
+  await expect(bubbles(strict)).toHaveText(['Welcome']);
   await expect(bubbles(standard)).toHaveText(['Welcome', 'Cheap tickets']);
   expect(await server.sql`select message_id, reason, note from reports where reporter_id = ${member.id}`).toEqual([
     { messageId, reason: 'spam', note: 'A tout' },
