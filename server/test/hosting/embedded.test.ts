@@ -53,6 +53,13 @@ test('the sweep keeps a table that is rewritten from growing', async () => {
   expect(sizes.at(-1)).toBeLessThan(1.2 * sizes[0]);
 });
 
+test("the planner's statistics keep no position", async () => {
+  for (const at of [newPlace(), newPlace()]) await server.signUp({ at });
+  await server.sweep();
+  const sampled = await server.sql`select attname::text from pg_stats where tablename = 'pings' order by attname`;
+  expect(sampled.map(({ attname }) => attname)).toEqual(['accuracy', 'at', 'user_id']);
+});
+
 test('a stopped server leaves no position on the disk', async () => {
   const at = newPlace();
   await server.signUp({ at });
