@@ -43,6 +43,9 @@ test('a fault of the set-up gives one clear line', async () => {
   await newer.sql`insert into migrations values ('999_future.sql')`;
   await newer.close();
   expect(await refusedWith(folder, {})).toMatch(/^The database is from a newer release/);
+
+  writeFileSync(path.join(folder, '.hereabouts/database/global/pg_control'), 'damaged');
+  expect(await refusedWith(folder, {})).toMatch(/^Cannot open the database in .*pg_control/);
 });
 
 describe('a settings file', () => {
