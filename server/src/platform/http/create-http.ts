@@ -5,6 +5,7 @@ import Fastify, { type FastifyInstance, type FastifyReply, type FastifyRequest }
 import type { Context } from '../context';
 import { codeOf, Refusal, toWireError } from '../errors';
 import type { Settings } from '../settings';
+import { releaseConnectionsOnClose } from './release-connections';
 
 function sendError(reply: FastifyReply, error: WireError): FastifyReply {
   if (error.retryAfter) reply.header('retry-after', error.retryAfter);
@@ -49,6 +50,7 @@ export async function createHttp({ settings, log }: Context): Promise<FastifyIns
     return503OnClosing: false,
     frameworkErrors: fail,
   });
+  releaseConnectionsOnClose(http);
   http.setErrorHandler(fail);
   http.setNotFoundHandler((_request, reply) => sendError(reply, new Refusal('not_found').wire));
 
