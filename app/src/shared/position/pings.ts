@@ -14,8 +14,12 @@ export const onPingReply = replies.add;
 function updateStandings({ rooms }: PingReply) {
   const standings = new Map(rooms.map(({ roomId, inside, closesAt }) => [roomId, { inside, closesAt }]));
   const withStanding = (room: RoomDetail) => ({ ...room, ...standings.get(room.id) });
-  for (const id of standings.keys()) {
-    queryClient.setQueryData<RoomDetail>(queryKeys.room(id), (room) => room && withStanding(room));
+  for (const [id, { inside }] of standings) {
+    const queryKey = queryKeys.room(id);
+    const crossed = queryClient.getQueryData<RoomDetail>(queryKey)?.inside === !inside;
+    queryClient.setQueryData<RoomDetail>(queryKey, (room) => room && withStanding(room));
+    // A read that began on the other side of the boundary would undo this, so it starts again.
+    if (crossed && queryClient.isFetching({ queryKey })) void queryClient.invalidateQueries({ queryKey });
   }
   queryClient.setQueryData<Reply<'myRooms'>>(
     queryKeys.myRooms,
@@ -28,7 +32,11 @@ async function sendPing(fix: Fix): Promise<PingReply> {
   const reply = await ask('ping:position', fix).catch(async (error: unknown) => {
     if (!failedWith(error, 'offline')) throw error;
     // Some networks pass requests but no sockets.
-    return call('ping', { body: await currentFix() });
+    const body = await currentFix();
+    pingedFrom = body;
+    const answer = await call('ping', { body });
+    // Requests keep no order, so the server may have taken this one after a later one from elsewhere.
+    return pingedFrom && distanceBetween(pingedFrom, body) >= LIMITS.ping.afterMovingM ? pingNow() : answer;
   });
   updateStandings(reply);
   replies.notify(reply);

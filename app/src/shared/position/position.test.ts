@@ -1,4 +1,5 @@
 import { METRES_PER_DEGREE, MINUTE, SECOND } from '@hereabouts/contract';
+import { QueryObserver } from '@tanstack/react-query';
 import * as Location from 'expo-location';
 import { AppState, Platform } from 'react-native';
 import { ApiError, call, queryClient, queryKeys } from '../api';
@@ -209,6 +210,32 @@ describe('pings', () => {
     await start();
     expect(queryClient.getQueryData(queryKeys.room('a'))).toEqual({ ...room, ...standing });
     expect(queryClient.getQueryData(queryKeys.myRooms)).toEqual({ rooms: [{ ...room, ...standing }] });
+  });
+
+  test('a read of a room that began before a step outside does not undo it', async () => {
+    const [queryKey, room] = [queryKeys.room('a'), { id: 'a', inside: true, closesAt: null }];
+    let answerLate;
+    const queryFn = jest.fn().mockResolvedValue({ ...room, inside: false });
+    queryFn.mockReturnValueOnce(new Promise((resolve) => (answerLate = resolve)));
+    const leave = new QueryObserver(queryClient, { queryKey, queryFn, initialData: room }).subscribe(() => {});
+    ask.mockResolvedValue({ rooms: [{ roomId: 'a', inside: false, closesAt: null }] });
+    await start();
+    answerLate(room);
+    await pass();
+    leave();
+    expect(queryClient.getQueryData(queryKey).inside).toBe(false);
+  });
+
+  test('a ping by request that one from further on overtakes is not the last word', async () => {
+    let answerLate;
+    ask.mockRejectedValueOnce(new ApiError('offline'));
+    call.mockReturnValueOnce(new Promise((resolve) => (answerLate = resolve)));
+    await start();
+    await report(located(400));
+    ask.mockClear();
+    answerLate({ rooms: [] });
+    await pass();
+    expect(pinged()).toEqual([400]);
   });
 
   test.each([
