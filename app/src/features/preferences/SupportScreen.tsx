@@ -1,23 +1,17 @@
 import { LIMITS, supportInput } from '@hereabouts/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { create } from 'zustand';
 import { call } from '@/shared/api';
 import { errorText, useTranslation } from '@/shared/i18n';
 import { useStack } from '@/shared/routes';
-import { onSignOut } from '@/shared/session';
 import { Button, haptics, Header, Screen, TextField, toast } from '@/shared/ui';
+import { useSupportDraft } from './model/use-support-draft';
 import { HelpPageRow } from './ui/HelpPageRow';
-
-/** Outside the screen, so that going back to check something loses nothing. */
-const useDraft = create(() => ({ text: '' }));
-const setDraft = (text: string) => useDraft.setState({ text });
-onSignOut(() => setDraft(''));
 
 export function SupportScreen() {
   const { t } = useTranslation();
   const stack = useStack();
-  const { text } = useDraft();
+  const { text, setDraft } = useSupportDraft();
   const [problem, setProblem] = useState<string>();
   const send = useMutation({
     mutationFn: (message: string) => call('askSupport', { body: { message } }),

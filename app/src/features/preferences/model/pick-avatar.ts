@@ -1,7 +1,6 @@
 import { LIMITS } from '@hereabouts/contract';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { launchImageLibraryAsync } from 'expo-image-picker';
-import { Platform } from 'react-native';
+import { launchImageLibraryAsync, type ImagePickerAsset } from 'expo-image-picker';
 import { ApiError } from '@/shared/api';
 
 /** Twice what the server keeps, so that its own scaling has detail to work from. */
@@ -10,8 +9,10 @@ const SIDE = 2 * LIMITS.avatar.side;
 const refusal = (problem: 'not_an_image' | 'too_many_pixels') =>
   new ApiError('invalid', { problems: { image: problem } });
 
-/** The middle of an image as a small JPEG. Redrawing it also turns HEIC into JPEG and drops its GPS tags. */
-async function squareJpeg(uri: string): Promise<Uint8Array<ArrayBuffer>> {
+const CAMERA_FORMATS = /^image\/(jpeg|heic|heif)$/;
+
+/** The middle of an image, made small. Redrawing it also turns HEIC into JPEG and drops its GPS tags. */
+async function smallSquare({ uri, mimeType }: ImagePickerAsset): Promise<Uint8Array<ArrayBuffer>> {
   const context = ImageManipulator.manipulate(uri);
   // The picker's own width and height can be 0, or from before the image was turned upright.
   const { width, height } = await context.renderAsync();
@@ -25,10 +26,10 @@ async function squareJpeg(uri: string): Promise<Uint8Array<ArrayBuffer>> {
       height: side,
     })
     .resize(size);
-  // A canvas would turn transparency black.
-  if (Platform.OS === 'web') context.extent({ ...size, backgroundColor: 'white' });
+  // As a JPEG, transparency would turn black on Android and on the web.
+  const format = CAMERA_FORMATS.test(mimeType ?? '') ? SaveFormat.JPEG : SaveFormat.PNG;
   const image = await context.renderAsync();
-  const { base64 = '' } = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.9, base64: true });
+  const { base64 = '' } = await image.saveAsync({ format, compress: 0.9, base64: true });
   return Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
 }
 
@@ -42,5 +43,5 @@ export async function pickAvatar(): Promise<Uint8Array<ArrayBuffer> | null> {
   if (!photo) return null;
   if ((photo.fileSize ?? 0) > LIMITS.avatar.bytes) throw new ApiError('too_large');
   if (photo.width * photo.height > LIMITS.avatar.pixels) throw refusal('too_many_pixels');
-  return squareJpeg(photo.uri).catch(unreadable);
+  return smallSquare(photo).catch(unreadable);
 }
