@@ -133,7 +133,10 @@ test('a blocked user is listed and can be unblocked', async ({ server, openApp }
   expect((await reader.call('blocks')).blocks).toEqual([]);
 });
 
-test('a support message must say something, survives going back, and is stored', async ({ server, openApp }) => {
+test('a support message must say something, survives going back and a reload, and is stored', async ({
+  server,
+  openApp,
+}) => {
   const person = await server.signUp();
   const page = await openApp(person, { path: 'settings' });
   await button(page, 'Contact support').click();
@@ -145,7 +148,10 @@ test('a support message must say something, survives going back, and is stored',
 
   await message.fill('The map is upside down');
   await button(page, 'Back').click();
+  await expect(page).toHaveURL('settings');
+  await page.reload();
   await button(page, 'Contact support').click();
+  await expect(message).toHaveValue('The map is upside down');
   await button(page, 'Send').click();
   await expect(page.getByText('Your message was sent to support.')).toBeVisible();
   expect(await server.sql`select message from support_requests where user_id = ${person.id}`).toEqual([
@@ -153,7 +159,7 @@ test('a support message must say something, survives going back, and is stored',
   ]);
 });
 
-test('a photo is sent as a square JPEG, and a file that is no image leaves it in place', async ({
+test('a photo is sent as a square that keeps any transparency, and a file that is no image leaves it in place', async ({
   server,
   openApp,
 }) => {
@@ -166,12 +172,17 @@ test('a photo is sent as a square JPEG, and a file that is no image leaves it in
   }
 
   const transparent = sharp({ create: { width: 1200, height: 800, channels: 4, background: '#00000000' } });
-  const upload = page.waitForRequest('**/me/avatar');
-  await choose('Add a photo', 'me.png', 'image/png', await transparent.png().toBuffer());
-  const sent = sharp((await upload).postDataBuffer());
-  expect(await sent.metadata()).toMatchObject({ format: 'jpeg', width: 512, height: 512 });
-  expect((await sent.stats()).channels.map(({ min }) => min)).toEqual([255, 255, 255]);
-  await expect(button(page, 'Change photo')).toBeVisible();
+  for (const [label, format, isOpaque] of [
+    ['Add a photo', 'png', false],
+    ['Change photo', 'jpeg', true],
+  ] as const) {
+    const upload = page.waitForResponse('**/me/avatar');
+    await choose(label, `me.${format}`, `image/${format}`, await transparent.toFormat(format).toBuffer());
+    const sent = sharp((await upload).request().postDataBuffer());
+    expect(await sent.metadata()).toMatchObject({ format, width: 512, height: 512 });
+    expect(await sent.stats()).toMatchObject({ isOpaque });
+    await expect(button(page, 'Change photo')).toHaveAttribute('aria-busy', 'false');
+  }
   const { avatarUrl } = await person.call('me');
 
   await choose('Change photo', 'notes.jpg', 'image/jpeg', Buffer.from('not a picture'));
@@ -205,4 +216,24 @@ test('signing out revokes the session in every tab, and the next sign-in starts 
   await signIn(page, person.phone);
   await expect(page).toHaveURL('nearby');
   await expect(second.getByRole('tab', { name: 'Nearby' })).toBeVisible();
+});
+
+test('signing out while offline ends the session on the server once the network is back', async ({
+  server,
+  openApp,
+}) => {
+  const person = await server.signUp();
+  const sessions = () => server.sql`select id from sessions where user_id = ${person.id}`;
+  const own = await sessions();
+  const page = await openApp(person, { path: 'settings' });
+  await expect(page.getByRole('switch', { name: 'New messages' })).toBeVisible();
+  await page.context().setOffline(true);
+  await button(page, 'Sign out').click();
+  await button(page.getByRole('dialog'), 'Sign out').click();
+  await expect(page.getByTestId('phone-input')).toBeVisible();
+  expect(await sessions()).toHaveLength(2);
+
+  await page.context().setOffline(false);
+  await expect.poll(sessions).toEqual(own);
+  await expect.poll(() => page.evaluate(() => Object.keys(localStorage))).toEqual([]);
 });

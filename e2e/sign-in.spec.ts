@@ -49,6 +49,16 @@ test('a returning user goes straight to Nearby, and is still there after a reloa
   await expect(nearbyTab(page)).toBeVisible();
 });
 
+test('a reload on the code step keeps the number, and costs no second code', async ({ openApp }) => {
+  const page = await openApp(null);
+  const sent = bodiesSentTo(page, '/auth/code');
+  await askForCode(page, newPhone());
+  await page.reload();
+  await page.getByTestId('code-input').fill(TEST_CODE);
+  await expect(page.getByLabel('Username')).toBeVisible();
+  expect(sent).toHaveLength(1);
+});
+
 test('a child is turned away, and a newcomer is told why before location is asked for', async ({ server, openApp }) => {
   const page = await openApp(await server.signUp({ username: null }));
   await page.getByLabel('Username').fill('new_here');

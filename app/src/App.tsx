@@ -3,6 +3,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { restoreAwaitedCode } from '@/features/sign-in/model/awaited-code';
 import { Root } from '@/navigation/Root';
 import { queryClient } from '@/shared/api';
 import { watchConnectivity } from '@/shared/api/online';
@@ -32,7 +33,7 @@ export function App() {
   );
 }
 
-/** Holds the splash screen until the fonts, the theme and the stored session are read. */
+/** Holds the splash screen until the fonts and what the device has stored are read. */
 function Launch() {
   const { t } = useTranslation();
   const [dressed, setDressed] = useState(false);
@@ -41,7 +42,7 @@ function Launch() {
   useEffect(() => watchConnectivity(), []);
 
   useEffect(() => {
-    void Promise.allSettled([loadFonts(), restoreThemeChoice()]).then(() => setDressed(true));
+    void Promise.allSettled([loadFonts(), restoreThemeChoice(), restoreAwaitedCode()]).then(() => setDressed(true));
   }, []);
 
   useEffect(() => {

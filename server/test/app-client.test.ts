@@ -46,6 +46,14 @@ test('five requests and the socket that meet an expired token at once make one r
   expect(written).toHaveLength(1);
 });
 
+test("a tab that takes up another tab's tokens refreshes them if they have expired too", async () => {
+  const person = await server.signUp();
+  const { call, written } = await connect(person);
+  written.push(await server.call('refresh', { body: { refreshToken: person.tokens.refreshToken } }));
+  server.clock.advance(HOUR);
+  expect(await call('me')).toMatchObject({ id: person.id });
+});
+
 test('a socket whose refresh is refused ends the session', async () => {
   const person = await server.signUp();
   const { connection, tokens, written } = await connect(person);
@@ -116,4 +124,16 @@ test('an unavailable server is tried again, three times at most', async () => {
   await expect(call('blocks')).rejects.toMatchObject({ code: 'unavailable' });
   expect(requests).toBe(4);
   expect(await call('blocks')).toEqual({ blocks: [] });
+});
+
+test('a code that could not be sent is not asked for again unbidden', async () => {
+  let requests = 0;
+  const baseUrl = await standIn((_request, response) => {
+    requests++;
+    response.writeHead(503).end('{"error":{"code":"unavailable","message":"The code could not be sent."}}');
+  });
+  const person = await server.signUp();
+  const { call } = await connect(person, { baseUrl });
+  await expect(call('requestCode', { body: { phone: person.phone } })).rejects.toMatchObject({ code: 'unavailable' });
+  expect(requests).toBe(1);
 });

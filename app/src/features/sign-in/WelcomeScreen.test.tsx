@@ -1,11 +1,24 @@
+import { LIMITS } from '@hereabouts/contract';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ApiError, call } from '@/shared/api';
 import { useSession } from '@/shared/session';
+import { STORAGE_KEYS } from '@/shared/storage/keys';
 import { ME, renderInApp } from '../../../test/render';
+import { forgetAwaitedCode, restoreAwaitedCode, useAwaitedCode } from './model/awaited-code';
 import { WelcomeScreen } from './WelcomeScreen';
 
 jest.mock('@/shared/api/client', () => ({ ...jest.requireActual('@/shared/api/client'), call: jest.fn() }));
 jest.mock('expo-localization', () => ({ getLocales: () => [{ regionCode: 'GB' }] }));
+
+beforeEach(forgetAwaitedCode);
+
+async function relaunch() {
+  screen.unmount();
+  useAwaitedCode.setState(null, true);
+  await restoreAwaitedCode();
+  renderInApp(<WelcomeScreen />, null);
+}
 
 async function reachCodeStep(verify) {
   jest.mocked(call).mockImplementation(async (route, input) => {
@@ -23,10 +36,23 @@ test("a national number is completed from the device's region, and an autofilled
   fireEvent.changeText(await reachCodeStep(verify), '123 456');
   await waitFor(() => expect(useSession.getState().me).toEqual(ME), { timeout: 30_000 });
   expect(verify.mock.calls).toEqual([[{ phone: '+447400123456', code: '123456' }]]);
+  expect(await AsyncStorage.getItem(STORAGE_KEYS.awaitedCode)).toBeNull();
 });
 
 test('a code that could not be sent stays typed', async () => {
   fireEvent.changeText(await reachCodeStep(() => Promise.reject(new ApiError('offline'))), '123456');
   await screen.findByText(/No connection/, {}, { timeout: 30_000 });
   expect(screen.getByTestId('code-input').props.value).toBe('123456');
+});
+
+test('the code step outlives the app for as long as its code lasts', async () => {
+  await reachCodeStep();
+  await relaunch();
+  expect(screen.getByText('We sent it to +44 7400 123456.')).toBeTruthy();
+
+  const expired = { ...useAwaitedCode.getState(), sentAt: Date.now() - LIMITS.code.validFor };
+  await AsyncStorage.setItem(STORAGE_KEYS.awaitedCode, JSON.stringify(expired));
+  await relaunch();
+  expect(screen.getByTestId('phone-input')).toBeTruthy();
+  expect(await AsyncStorage.getItem(STORAGE_KEYS.awaitedCode)).toBeNull();
 });

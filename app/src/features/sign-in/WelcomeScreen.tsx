@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { BackHandler, Platform, View } from 'react-native';
 import { useTranslation } from '@/shared/i18n';
 import { Text, Wordmark } from '@/shared/ui';
+import { awaitCode, forgetAwaitedCode, useAwaitedCode } from './model/awaited-code';
 import { deviceCountry } from './model/countries';
 import { CodeStep } from './ui/CodeStep';
 import { CountryList } from './ui/CountryList';
@@ -9,29 +10,29 @@ import { EntryPage } from './ui/EntryPage';
 import { Logo } from './ui/Logo';
 import { PhoneStep } from './ui/PhoneStep';
 
-type Step = { at: 'phone' } | { at: 'country' } | { at: 'code'; phone: string };
-
 export function WelcomeScreen() {
-  const [step, setStep] = useState<Step>({ at: 'phone' });
+  const awaited = useAwaitedCode();
+  const [choosing, setChoosing] = useState(false);
   const [country, setCountry] = useState(deviceCountry);
-  const [typed, setTyped] = useState('');
+  const [typed, setTyped] = useState(awaited?.phone ?? '');
 
   useEffect(() => {
-    if (Platform.OS !== 'android' || step.at === 'phone') return;
+    if (Platform.OS !== 'android' || !(choosing || awaited)) return;
     const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      setStep({ at: 'phone' });
+      if (choosing) setChoosing(false);
+      else forgetAwaitedCode();
       return true;
     });
     return () => back.remove();
-  }, [step.at]);
+  }, [choosing, awaited]);
 
-  if (step.at === 'country') {
+  if (choosing) {
     return (
       <CountryList
         chosen={country}
         onDone={(chosen) => {
           setCountry(chosen);
-          setStep({ at: 'phone' });
+          setChoosing(false);
         }}
       />
     );
@@ -39,15 +40,15 @@ export function WelcomeScreen() {
 
   return (
     <EntryPage hero={<Hero />}>
-      {step.at === 'code' ? (
-        <CodeStep phone={step.phone} onChangeNumber={() => setStep({ at: 'phone' })} />
+      {awaited ? (
+        <CodeStep {...awaited} />
       ) : (
         <PhoneStep
           country={country}
           typed={typed}
           onType={setTyped}
-          onChooseCountry={() => setStep({ at: 'country' })}
-          onSent={(phone) => setStep({ at: 'code', phone })}
+          onChooseCountry={() => setChoosing(true)}
+          onSent={awaitCode}
         />
       )}
     </EntryPage>

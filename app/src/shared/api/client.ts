@@ -6,7 +6,7 @@ import { tokenVault } from './token-vault';
 // react-query's own listener would call a dead link online. Here, online means that the server answers.
 onlineManager.setEventListener(() => undefined);
 
-export const { call, tokens, suspended } = createClient({
+export const { call, signOutWith, tokens, suspended } = createClient({
   baseUrl: serverOrigin,
   vault: tokenVault,
   onReach: (reached) => onlineManager.setOnline(reached),

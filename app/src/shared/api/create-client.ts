@@ -6,6 +6,9 @@ import { createTransport, type Input, type Reply, type RequestParts } from './tr
 
 type InputArgument<Name extends RouteName> = object extends Input<Name> ? [input?: Input<Name>] : [input: Input<Name>];
 
+/** The first renewal may only take up another tab's tokens, which can have expired too. */
+const MOST_RENEWALS = 2;
+
 /** The HTTP client and its tokens. It uses nothing from React Native, so it also runs in Node. */
 export function createClient(options: Parameters<typeof createTransport>[0] & { vault: TokenVault }) {
   const send = createTransport(options);
@@ -13,12 +16,14 @@ export function createClient(options: Parameters<typeof createTransport>[0] & { 
   const suspended = createListeners();
 
   async function sendSignedIn<Name extends RouteName>(name: Name, parts: RequestParts) {
-    const accessToken = tokens.accessToken();
-    try {
-      return await send(name, parts, accessToken);
-    } catch (error) {
-      if (!failedWith(error, 'unauthorized')) throw error;
-      return send(name, parts, await tokens.renew(accessToken));
+    let accessToken = tokens.accessToken();
+    for (let renewals = 0; ; renewals++) {
+      try {
+        return await send(name, parts, accessToken);
+      } catch (error) {
+        if (!failedWith(error, 'unauthorized') || renewals === MOST_RENEWALS) throw error;
+        accessToken = await tokens.renew(accessToken);
+      }
     }
   }
 
@@ -33,5 +38,7 @@ export function createClient(options: Parameters<typeof createTransport>[0] & { 
     }
   }
 
-  return { call, tokens, suspended };
+  const signOutWith = (accessToken: string) => send('signOut', {}, accessToken);
+
+  return { call, signOutWith, tokens, suspended };
 }

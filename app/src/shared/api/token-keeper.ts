@@ -56,6 +56,7 @@ export function createTokenKeeper(vault: TokenVault, exchange: (refreshToken: st
   return {
     keep,
     accessToken,
+    held: () => pair !== null,
     /** Called when the server refuses a refresh, which is the only failure that ends a session. */
     onRefused: refused.add,
 

@@ -50,11 +50,13 @@ export function createTransport({ baseUrl, timeout = 12 * SECOND, onReach }: Opt
   }
 
   return async function send<Name extends RouteName>(name: Name, parts: RequestParts, accessToken?: string) {
+    // A slow SMS gateway may yet deliver, so each retry could be one more text with a code that does not work.
+    const retries = name === 'requestCode' ? 0 : UNAVAILABLE_RETRIES;
     for (let failures = 0; ; failures++) {
       try {
         return (await sendOnce(ROUTES[name], parts, accessToken)) as Reply<Name>;
       } catch (error) {
-        if (!failedWith(error, 'unavailable') || failures === UNAVAILABLE_RETRIES) throw error;
+        if (!failedWith(error, 'unavailable') || failures === retries) throw error;
         await new Promise((resolve) => setTimeout(resolve, backoffDelay(failures)));
       }
     }

@@ -1,11 +1,17 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { onlineManager } from '@tanstack/react-query';
+import { waitFor } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
 import { ME } from '../../../test/render';
-import { queryClient, queryKeys } from '../api';
+import { ApiError, queryClient, queryKeys } from '../api';
+import { signOutWith } from '../api/client';
 import { STORAGE_KEYS } from '../storage/keys';
 import { chooseTheme } from '../theme';
 import { accountStorage } from './account-storage';
-import { beginSession, endSession, onSignOut, restoreSession, updateMe, useSession } from './session';
+import { retryRevocations } from './revocations';
+import { beginSession, endSession, onSignOut, restoreSession, signOut, updateMe, useSession } from './session';
+
+jest.mock('../api/client', () => ({ ...jest.requireActual('../api/client'), signOutWith: jest.fn() }));
 
 const TOKENS = { accessToken: 'access', refreshToken: 'refresh' };
 
@@ -15,7 +21,14 @@ async function relaunch() {
   return useSession.getState().me;
 }
 
-beforeEach(() => beginSession({ ...TOKENS, me: ME }));
+const pending = async () => JSON.parse(await SecureStore.getItemAsync(STORAGE_KEYS.revocations));
+const eventually = (check) => waitFor(check, { timeout: 30_000 });
+
+beforeEach(async () => {
+  jest.mocked(signOutWith).mockReset();
+  await SecureStore.deleteItemAsync(STORAGE_KEYS.revocations);
+  await beginSession({ ...TOKENS, me: ME });
+});
 
 test('a session outlives the app, with its tokens in secure storage only', async () => {
   expect(await relaunch()).toEqual(ME);
@@ -23,10 +36,33 @@ test('a session outlives the app, with its tokens in secure storage only', async
   expect(JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))).not.toContain('refresh');
 });
 
-test('tokens that the keychain kept through a reinstall are discarded', async () => {
+test('tokens that the keychain kept through a reinstall are discarded, and their session ended', async () => {
   await AsyncStorage.clear();
   expect(await relaunch()).toBeNull();
   expect(await SecureStore.getItemAsync(STORAGE_KEYS.tokens)).toBeNull();
+  await eventually(() => expect(signOutWith).toHaveBeenCalledWith('access'));
+});
+
+test('a sign-out that the server did not hear is told at the next launch, and when the network is back', async () => {
+  jest.mocked(signOutWith).mockRejectedValue(new ApiError('offline'));
+  onlineManager.setOnline(false);
+  await signOut();
+  expect(await relaunch()).toBeNull();
+  const stop = retryRevocations();
+  await eventually(() => expect(signOutWith).toHaveBeenCalledTimes(2));
+  expect(await pending()).toEqual(['access']);
+
+  jest.mocked(signOutWith).mockResolvedValue({});
+  onlineManager.setOnline(true);
+  await eventually(async () => expect(await pending()).toBeNull());
+  stop();
+  expect(jest.mocked(signOutWith).mock.calls).toEqual([['access'], ['access'], ['access']]);
+});
+
+test('a session that the server has ended already leaves nothing to tell', async () => {
+  jest.mocked(signOutWith).mockRejectedValue(new ApiError('unauthorized'));
+  await signOut();
+  expect(await pending()).toBeNull();
 });
 
 test('damaged storage opens as signed out', async () => {

@@ -9,6 +9,7 @@ import { createListeners } from '../listeners';
 import { readStored } from '../storage/read-stored';
 import { waitAtMost } from '../wait-at-most';
 import { accountStorage, closeAccountStorage, openAccountStorage } from './account-storage';
+import { retryRevocations, revoke } from './revocations';
 
 type Session = {
   /** False until the stored session, if any, has been read. */
@@ -68,9 +69,9 @@ export async function endSession() {
   await erased;
 }
 
-/** Revokes the session if the server answers soon, and forgets it here either way. */
+/** Forgets the session here, without waiting long for the server to hear of it. */
 export async function signOut() {
-  await waitAtMost(SIGN_OUT_WAIT, call('signOut'));
+  if (tokens.held()) await waitAtMost(SIGN_OUT_WAIT, revoke(tokens.accessToken()));
   await endSession();
 }
 
@@ -80,7 +81,10 @@ export async function restoreSession() {
     readStored(meSchema, () => accountStorage.getItem(ME_KEY)),
   ]);
   // The iOS keychain outlives the app. Tokens without an account are from an earlier install.
-  if (hasTokens && !me) await tokens.keep(null);
+  if (hasTokens && !me) {
+    void revoke(tokens.accessToken());
+    await tokens.keep(null);
+  }
   if (hasTokens && me) openAccountStorage();
   useSession.setState({ restored: true, me: hasTokens ? me : null });
 }
@@ -117,7 +121,12 @@ export function useSessionUpkeep() {
 
   useEffect(() => {
     void restoreSession();
-    const undo = [tokens.onRefused(endSession), suspended.add(markSuspended), tokenVault.watch?.(followOtherTab)];
+    const undo = [
+      retryRevocations(),
+      tokens.onRefused(endSession),
+      suspended.add(markSuspended),
+      tokenVault.watch?.(followOtherTab),
+    ];
     return () => undo.forEach((stop) => stop?.());
   }, []);
 }

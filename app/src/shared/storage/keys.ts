@@ -3,6 +3,8 @@ const PREFIX = 'hereabouts.v1.';
 
 export const STORAGE_KEYS = {
   tokens: `${PREFIX}tokens`,
+  revocations: `${PREFIX}revocations`,
+  awaitedCode: `${PREFIX}awaitedCode`,
   theme: `${PREFIX}theme`,
   accountPrefix: `${PREFIX}account.`,
 };

@@ -7,23 +7,23 @@ import { call, failedWith, useHostSettings } from '@/shared/api';
 import { countdownText, errorText, useTranslation } from '@/shared/i18n';
 import { beginSession } from '@/shared/session';
 import { Banner, Button, haptics, TextField, toast, useCountdown } from '@/shared/ui';
+import { awaitCode, forgetAwaitedCode, type AwaitedCode } from '../model/awaited-code';
 import { digitsOfCode } from '../model/typed-code';
 import { StepTitle } from './StepTitle';
 
 /** Long enough for a text to arrive, as a number gets only a few a day. */
-const RESEND_AFTER = 30;
+const RESEND_AFTER = 30 * SECOND;
 
 const secondsFromNow = (seconds: number) => Date.now() + seconds * SECOND;
 
-export function CodeStep({ phone, onChangeNumber }: { phone: string; onChangeNumber: () => void }) {
+export function CodeStep({ phone, sentAt }: AwaitedCode) {
   const { t } = useTranslation();
   const testCode = useHostSettings().data?.testCode;
   const [code, setCode] = useState('');
   const [problem, setProblem] = useState<string>();
   const [lockedUntil, setLockedUntil] = useState<number>();
-  const [resendAt, setResendAt] = useState(() => secondsFromNow(RESEND_AFTER));
   const lockLeft = useCountdown(lockedUntil);
-  const resendLeft = useCountdown(resendAt);
+  const resendLeft = useCountdown(sentAt + RESEND_AFTER);
 
   function showFailure(error: unknown) {
     haptics.error();
@@ -42,7 +42,6 @@ export function CodeStep({ phone, onChangeNumber }: { phone: string; onChangeNum
     mutationFn: () => call('requestCode', { body: { phone } }),
     onSuccess() {
       setProblem(undefined);
-      setResendAt(secondsFromNow(RESEND_AFTER));
       toast(t('signIn.resent'));
     },
     onError: showFailure,
@@ -95,14 +94,15 @@ export function CodeStep({ phone, onChangeNumber }: { phone: string; onChangeNum
         onPress={() => submit(code)}
       />
       <View className="-my-2 flex-row flex-wrap justify-between">
-        <Button variant="ghost" size="small" label={t('signIn.changeNumber')} onPress={onChangeNumber} />
+        <Button variant="ghost" size="small" label={t('signIn.changeNumber')} onPress={forgetAwaitedCode} />
         <Button
           variant="ghost"
           size="small"
           label={resendLeft > 0 ? t('signIn.resendIn', { time: countdownText(resendLeft) }) : t('signIn.resend')}
           disabled={resendLeft > 0}
           busy={resend.isPending}
-          onPress={() => resend.mutate()}
+          // Given here, the callback is dropped if the user has left this step by then.
+          onPress={() => resend.mutate(undefined, { onSuccess: () => awaitCode(phone) })}
         />
       </View>
     </>
