@@ -21,6 +21,7 @@ export function useNearby() {
   const inView = useIsFocused();
   const browsing = useBrowsing();
   const position = usePosition(({ status }) => status);
+  const located = usePosition(({ fix }) => fix !== null);
   const { listing, remembered, failure, refetch } = useNearbyRooms(inView);
   const mine = useMyRooms(inView);
   const [refreshing, setRefreshing] = useState<'pull' | 'button' | null>(null);
@@ -56,6 +57,8 @@ export function useNearby() {
     listedAt: listing?.listedAt ?? null,
     /** The rows are those of the last launch, and the fresh ones are on their way. */
     catchingUp: remembered && !state.obstacle && !state.outdated,
+    /** The Create button stands aside for a state that has an action of its own. */
+    offersCreate: here ? !state.obstacle : located,
     mine,
     refreshing,
     refresh,

@@ -1,6 +1,5 @@
 import { View } from 'react-native';
 import { useTranslation } from '@/shared/i18n';
-import { usePosition } from '@/shared/position';
 import { useStack } from '@/shared/routes';
 import { Fab, IconButton, useLayout } from '@/shared/ui';
 import { nextStop, STOP } from '../model/sheet-stops';
@@ -17,12 +16,10 @@ const canFilter = ({ view, count }: Nearby) => view === 'here' && count !== null
 const Rows = (props: Props & { columns: number }) =>
   props.nearby.view === 'here' ? <RoomsHere {...props} /> : <MyRooms {...props} />;
 
-/** It stands aside for a state that has an action of its own. */
-function CreateButton({ nearby: { view, obstacle } }: Pick<Props, 'nearby'>) {
+function CreateButton({ nearby }: Pick<Props, 'nearby'>) {
   const { t } = useTranslation();
   const stack = useStack();
-  const located = usePosition(({ fix }) => fix !== null);
-  if (view === 'here' ? obstacle : !located) return null;
+  if (!nearby.offersCreate) return null;
   return <Fab icon="add" label={t('nearby.create')} className="z-10" onPress={() => stack.navigate('CreateRoom')} />;
 }
 
