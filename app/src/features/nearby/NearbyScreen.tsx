@@ -37,16 +37,19 @@ function NearbyBody({ space }: { space: Size }) {
   const previewId = view === 'here' && ((wide && nearby.inView) || selectedId === lastPreviewedId) ? selectedId : null;
   if (previewId !== lastPreviewedId) setLastPreviewedId(previewId);
 
+  const choose = wide && view === 'here' ? nearby.preview : select;
+
   function open({ id }: ListedRoom) {
     haptics.select();
-    select(id);
+    choose(id);
     if (view === 'mine') stack.navigate('Chat', { roomId: id });
     else if (!wide) stack.navigate('RoomPreview', { roomId: id });
   }
 
   function selectOnMap(roomId: string | null) {
-    select(roomId);
-    if (roomId && stop === STOP.low) setStop(STOP.middle);
+    if (!roomId) return select(null);
+    choose(roomId);
+    if (stop === STOP.low) setStop(STOP.middle);
   }
 
   const pane = listPane(width, space);

@@ -1,4 +1,6 @@
+import { useEffect } from 'react';
 import { ScrollView, View } from 'react-native';
+import { closeProfile } from '@/features/people';
 import { useTranslation } from '@/shared/i18n';
 import { useStack } from '@/shared/routes';
 import { Card, IconButton } from '@/shared/ui';
@@ -17,6 +19,8 @@ function Panel({ roomId, onClose }: Props) {
   const stack = useStack();
   const preview = usePreview(roomId, () => stack.navigate('Chat', { roomId }));
   const { room, joinCase } = preview;
+  // A browser's Back closes the panel from under the creator's profile.
+  useEffect(() => closeProfile, []);
 
   return (
     <Card

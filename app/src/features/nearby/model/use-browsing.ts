@@ -2,6 +2,7 @@ import { idInput, SECOND } from '@hereabouts/contract';
 import { useNavigation, useRoute, type NavigationProp, type RouteProp } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import type { TabParams } from '@/shared/routes';
+import { openPreview } from './preview-history';
 import { FILTER_CHIPS, type FilterChip, type RoomFilter } from './room-filter';
 
 export type ListView = 'here' | 'mine';
@@ -35,6 +36,7 @@ export function useBrowsing() {
     setView: (next: ListView) => navigation.setParams({ view: next === 'mine' ? next : undefined, room: undefined }),
     selectedId: idInput.safeParse(room).data ?? null,
     select: (roomId: string | null) => navigation.setParams({ room: roomId ?? undefined }),
+    preview: (roomId: string) => navigation.dispatch(openPreview(roomId)),
     filter: { text: typing ?? textIn(name), chips } satisfies RoomFilter,
     setText: setTyping as (text: string) => void,
     toggleChip: (chip: FilterChip) =>

@@ -27,9 +27,10 @@ export function usePanelFocus(subject: string, onClose: () => void) {
   useEffect(() => {
     if (!inView) return;
     const onKey = ({ key, isComposing, target }: KeyboardEvent) => {
-      // In the panel's password field, Escape only puts the field away.
+      // In the panel's password field, or in a sheet above the panel, Escape only puts that away.
       const inField = target instanceof HTMLInputElement && (panel.current as unknown as HTMLElement).contains(target);
-      if (key === 'Escape' && !isComposing && !inField) close();
+      const inDialog = target instanceof Element && target.closest('[role="dialog"]') !== null;
+      if (key === 'Escape' && !isComposing && !inField && !inDialog) close();
     };
     // Text fields keep their keys from bubbling.
     document.addEventListener('keydown', onKey, true);

@@ -21,7 +21,7 @@ type Pair = { main: ButtonProps; other?: ButtonProps };
 
 const Buttons = ({ main, other, mainRef }: Pair & { mainRef: ButtonProps['ref'] }) => (
   <View className="flex-row flex-wrap gap-3">
-    {other && <Button size="large" variant="secondary" className="grow " {...other} />}
+    {other && <Button size="large" variant="secondary" className="grow" {...other} />}
     <Button ref={mainRef} size="large" className="shrink grow-[8]" {...main} />
   </View>
 );
