@@ -1,4 +1,5 @@
 // The states that only a phone can reach. The browser tests cover the rest.
+import { METRES_PER_DEGREE } from '@hereabouts/contract';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Location from 'expo-location';
@@ -7,6 +8,7 @@ import { call } from '@/shared/api';
 import { PositionTracking } from '@/shared/position';
 import { accountStorage } from '@/shared/session';
 import { renderInApp } from '../../../test/render';
+import { WALK_ENDS_AFTER } from './model/movement';
 import { NearbyScreen } from './NearbyScreen';
 
 jest.mock('expo-location');
@@ -137,6 +139,27 @@ test('pulling the list refreshes it', async () => {
   rooms = [ROOM, { ...ROOM, id: 'second', name: 'Late bar' }];
   await act(async () => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
   expect(await screen.findByText('Late bar', {}, PATIENT)).toBeOnTheScreen();
+});
+
+test("a walk's last metres are asked about once it ends, and the wander of a still phone never is", async () => {
+  await openNearby();
+  await rows();
+  const [, report] = Location.watchPositionAsync.mock.lastCall;
+  const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+  async function moveTo(metres, thenWait) {
+    const coords = { latitude: metres / METRES_PER_DEGREE, longitude: 0, accuracy: 10 };
+    await act(async () => report({ coords, timestamp: Date.now() }));
+    await wait(thenWait);
+  }
+  await wait(WALK_ENDS_AFTER);
+  call.mockClear();
+
+  await moveTo(4, 1.5 * WALK_ENDS_AFTER);
+  await moveTo(12, WALK_ENDS_AFTER / 2);
+  await moveTo(18, WALK_ENDS_AFTER);
+  await moveTo(15, 1.5 * WALK_ENDS_AFTER);
+  const asked = call.mock.calls.filter(([route]) => route === 'nearby');
+  expect(asked.map(([, { body }]) => Math.round(body.lat * METRES_PER_DEGREE))).toEqual([12, 18]);
 });
 
 test('a row is one element to a screen reader, with every fact in its label', async () => {

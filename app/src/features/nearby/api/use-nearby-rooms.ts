@@ -1,10 +1,10 @@
-import { LIMITS, type Fix } from '@hereabouts/contract';
+import { distanceBetween, LIMITS, type Fix } from '@hereabouts/contract';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 import { call, failedWith, queryKeys, useOnline } from '@/shared/api';
 import { currentFix, NoFixError, usePosition } from '@/shared/position';
 import { onConnected, useServerEvent } from '@/shared/realtime';
-import { outdatesList } from '../model/movement';
+import { outdatesList, WALK_ENDS_AFTER } from '../model/movement';
 import type { NearbyFacts } from '../model/nearby-state';
 import { keepLastList, readLastList, type RoomListing } from './last-list';
 import { useRefetcher } from './use-refetcher';
@@ -29,7 +29,7 @@ export function useNearbyRooms(inView: boolean) {
       return call('nearby', { body: listedFrom.current });
     },
     enabled: inView && fix !== null,
-    // No event tells of member counts, or of a boundary crossed by less than a step.
+    // No event tells of member counts, or of a boundary crossed by less than a step from a standstill.
     refetchInterval: LIMITS.ping.every,
     // A hall's network comes back for everyone at once, so that refetch is spread out below.
     refetchOnReconnect: false,
@@ -48,10 +48,19 @@ export function useNearbyRooms(inView: boolean) {
   }, [backOnline, refetcher]);
 
   const lackedFix = error instanceof NoFixError;
+  const walkEnd = useRef<ReturnType<typeof setTimeout>>(undefined);
   useEffect(() => {
     if (!fix || !listedFrom.current) return;
-    if (lackedFix || outdatesList(listedFrom.current, fix, data?.rooms ?? [])) refetcher.soon();
+    if (!lackedFix && !outdatesList(listedFrom.current, fix, data?.rooms ?? [])) return;
+    refetcher.soon();
+    // A walk's last metres are less than a step, yet may cross a boundary. They cost one request a walk.
+    clearTimeout(walkEnd.current);
+    walkEnd.current = setTimeout(() => {
+      const [from, to] = [listedFrom.current, usePosition.getState().fix];
+      if (from && to && distanceBetween(from, to) > 0) refetcher.soon();
+    }, WALK_ENDS_AFTER);
   }, [fix, data, lackedFix, refetcher]);
+  useEffect(() => () => clearTimeout(walkEnd.current), []);
 
   const [remembered, setRemembered] = useState<RoomListing | null>(null);
   useEffect(() => void readLastList().then(setRemembered), []);

@@ -1,7 +1,10 @@
-import { accuracyOf, distanceBetween, isInside, LIMITS, type Boundary, type Fix } from '@hereabouts/contract';
+import { accuracyOf, distanceBetween, isInside, LIMITS, SECOND, type Boundary, type Fix } from '@hereabouts/contract';
 
 /** Less than this is mostly the wander of a phone that is standing still. */
 const STEP_M = 10;
+
+/** A walker makes a step in less than this. */
+export const WALK_ENDS_AFTER = 8 * SECOND;
 
 const allowanceOf = (fix: Fix) => Math.min(accuracyOf(fix), LIMITS.accuracyAllowanceM);
 
