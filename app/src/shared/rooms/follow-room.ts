@@ -11,17 +11,24 @@ function subscribe(id: string): () => void {
   const queryKey = queryKeys.room(id);
   let timer: ReturnType<typeof setTimeout> | undefined;
 
-  const refetch = () => void queryClient.invalidateQueries({ queryKey });
+  async function refetch() {
+    const read = () => queryClient.invalidateQueries({ queryKey });
+    // A first read is joined rather than restarted, and it may have left before the news.
+    if (!queryClient.getQueryData(queryKey) && queryClient.isFetching({ queryKey })) await read();
+    await read();
+  }
   function refetchSoon() {
     timer ??= setTimeout(() => {
       timer = undefined;
-      refetch();
+      void refetch();
     }, Math.random() * SPREAD_MS);
   }
   /** Shows what an event says at once, and reads the rest. */
   function apply(change: Partial<RoomDetail>) {
     void queryClient.cancelQueries({ queryKey });
-    queryClient.setQueryData<RoomDetail>(queryKey, (room) => room && { ...room, ...change });
+    // An event is no fresh read, so it overrules no refusal that came since the last one.
+    const updatedAt = queryClient.getQueryState(queryKey)?.dataUpdatedAt;
+    queryClient.setQueryData<RoomDetail>(queryKey, (room) => room && { ...room, ...change }, { updatedAt });
     refetchSoon();
   }
   /** Nobody outside a room gets its events, so whatever changes the Nearby list may have changed it. */
