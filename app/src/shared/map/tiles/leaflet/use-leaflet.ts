@@ -43,12 +43,11 @@ export function useLeaflet(props: TileDrawingProps) {
   const fail = useEffectEvent(onTilesFail);
   useEffect(() => {
     if (!map) return;
-    // Tiles that did load excuse nothing: a server can start refusing in the middle of a batch.
+    // One lost tile is a hole. At the second, the rest of the batch is not waited for: it may never end.
     let failed = 0;
     const tiles = tileLayer(tilesUrl, { maxZoom: TILE.maxZoom })
       .on('loading', () => (failed = 0))
-      .on('tileerror', () => failed++)
-      .on('load', () => failed > 1 && fail())
+      .on('tileerror', () => ++failed > 1 && fail())
       .addTo(map);
     return () => void tiles.remove();
   }, [map, tilesUrl]);
