@@ -2,6 +2,7 @@ import { distanceBetween, roundedCenter } from '@hereabouts/contract';
 import { expect, expectAccessible, moveTo, newPlace, north, SIZES, test } from './support';
 import { button, composer, textbox } from './support/joining';
 import { boxOf, drag, east, scaleOf, shown, swipe, tiledTest } from './support/maps';
+import { tabTo } from './support/nearby';
 
 async function formScene(server, openApp, options = {}, person = {}) {
   const at = options.at ?? newPlace();
@@ -203,22 +204,16 @@ for (const [drawing, run] of [
 
 test('a room is made by keyboard alone, with its pin moved by the arrows', async ({ server, openApp }) => {
   const { page, at, made } = await formScene(server, openApp);
-  async function tabTo(locator) {
-    await expect(async () => {
-      await page.keyboard.press('Tab');
-      await expect(locator).toBeFocused({ timeout: 50 });
-    }).toPass({ intervals: [0] });
-  }
-  await tabTo(button(page, 'Use my exact spot'));
+  await tabTo(page, button(page, 'Use my exact spot'));
   await page.keyboard.press('Enter');
-  await tabTo(button(page, 'Move the pin 25 m north'));
+  await tabTo(page, button(page, 'Move the pin 25 m north'));
   for (let step = 0; step < 3; step++) await page.keyboard.press('Enter');
-  await tabTo(textbox(page, 'Radius in metres'));
+  await tabTo(page, textbox(page, 'Radius in metres'));
   await page.keyboard.press('ControlOrMeta+A');
   await page.keyboard.type('350');
-  await tabTo(toggle(page, 'Allow guests'));
+  await tabTo(page, toggle(page, 'Allow guests'));
   await page.keyboard.press('Space');
-  await tabTo(button(page, 'Create room'));
+  await tabTo(page, button(page, 'Create room'));
   await page.keyboard.press('Enter');
 
   const room = await made();

@@ -149,8 +149,13 @@ test('a link to a room that is out of range tells nothing about it', async ({ se
   await expect(page).toHaveURL(/\/nearby$/);
 });
 
-test("a room's creator can be looked up before joining", async ({ server, openApp }) => {
-  const { page, creator } = await previewScene(server, openApp);
+test("a room's creator can be looked up before joining, and Escape then closes only the profile", async ({
+  server,
+  openApp,
+}) => {
+  const { page, creator } = await previewScene(server, openApp, {}, { size: 'wide' });
   await button(page, `${creator.username} Created this room`).click();
-  await expect(page.getByRole('button', { name: /^Report/ })).toBeVisible();
+  await page.getByRole('button', { name: /^Report/ }).press('Escape');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(button(page, 'Join')).toBeEnabled();
 });

@@ -11,6 +11,7 @@ import {
   textbox,
   tryPassword,
 } from './support/joining';
+import { tabTo } from './support/nearby';
 
 test('check 4: five wrong passwords lock joining for 10 minutes', async ({ server, openApp }) => {
   const { page, visitor, room } = await previewScene(server, openApp, { password: PASSWORD, guestsAllowed: true });
@@ -211,10 +212,7 @@ for (const size of ['phone', 'wide'] as const) {
   test(`a password room is joined by keyboard alone (${size})`, async ({ server, openApp }) => {
     const { page } = await previewScene(server, openApp, { password: PASSWORD }, { size });
     const start = button(page, 'Join with password');
-    await expect(async () => {
-      await page.keyboard.press('Tab');
-      await expect(start).toBeFocused({ timeout: 50 });
-    }).toPass({ intervals: [0] });
+    await tabTo(page, start);
     await page.keyboard.press('Enter');
     await expect(textbox(page, 'Room password')).toBeFocused();
     await page.keyboard.press('Escape');

@@ -1,5 +1,5 @@
 import { expect, expectAccessible, newPlace, settle, SIZES, test } from './support';
-import { button, expectRows, makeRooms, numbered, row, rows, scrollList, wholeRows } from './support/nearby';
+import { button, expectRows, makeRooms, numbered, row, rows, scrollList, tabTo, wholeRows } from './support/nearby';
 
 const preview = (page) => page.getByTestId('room-preview');
 const columnsOf = (shown) => new Set(shown.map(({ left }) => Math.round(left))).size;
@@ -65,6 +65,26 @@ test('only rows near the screen are mounted, and the last one clears the Create 
   expect(await rows(page).count()).toBeLessThan(25);
 });
 
+test('at any height, the Create button covers no distance of a list at its top', async ({ server, openApp }) => {
+  const { page } = await openAmongRooms({ server, openApp }, 24);
+  async function coveredDistances() {
+    const { x, y, width, height } = (await button(page, 'Create room').boundingBox())!;
+    const distances = rows(page).getByText(/^\d+ m$/);
+    const boxes = await distances.evaluateAll((all) => all.map((text) => text.getBoundingClientRect().toJSON()));
+    const under = boxes.filter(
+      (box) => box.right > x && box.left < x + width && box.bottom > y && box.top < y + height,
+    );
+    return boxes.length > 0 && under;
+  }
+  for (const width of [375, 820, 1366]) {
+    for (const height of [667, 700, 935]) {
+      await page.setViewportSize({ width, height });
+      await settle(page);
+      await expect.poll(coveredDistances, `at ${width}×${height}`).toEqual([]);
+    }
+  }
+});
+
 test('the sheet moves by its header or by a button, and the list follows it', async ({ server, openApp }) => {
   const { page } = await openAmongRooms({ server, openApp }, 12);
   const shown = async () => (await wholeRows(page)).length;
@@ -88,8 +108,13 @@ test('a pin selects its row, raises the sheet and brings the row into view', asy
   const { owner } = made.at(-1)!;
   await owner.createRoom({ name: 'Far side', center: { ...at, lng: at.lng - 0.0025 }, radiusM: 500 });
   const page = await openApp(await server.signUp(), { at });
+  const shown = async () => (await wholeRows(page)).length;
+  await rows(page).first().waitFor();
   await button(page, 'Show more of the list').click();
+  await expect.poll(shown).toBe(6);
+  await settle(page);
   await button(page, 'Show more of the map').click();
+  await expect.poll(shown).toBe(0);
   await settle(page);
   await page.getByRole('button', { name: 'Zoom out' }).click();
   await page.getByTestId('map-pin').and(page.getByLabel('Far side')).click();
@@ -125,6 +150,7 @@ test('Back, Forward and a reload keep the filter, the selection and the view', a
   };
   await page.getByRole('checkbox', { name: 'Guests' }).click();
   await page.getByRole('searchbox').fill('room hall');
+  await expect(page).toHaveURL(/name=room/);
   await row(page, 'Room 3').click();
   await expect(preview(page)).toContainText('Room 3');
 
@@ -134,7 +160,7 @@ test('Back, Forward and a reload keep the filter, the selection and the view', a
   await page.goForward();
   await expect(preview(page)).toContainText('Room 3');
   await page.goBack();
-  await expect(page).toHaveURL(/name=room/);
+  await expect(page).toHaveURL(/nearby\?.*name=room/);
   await page.reload();
   await expectPlaceKept();
 
@@ -142,6 +168,28 @@ test('Back, Forward and a reload keep the filter, the selection and the view', a
   await expect(page).toHaveURL(/view=mine/);
   await page.reload();
   await expect(page.getByRole('tab', { name: 'My rooms' })).toHaveAttribute('aria-selected', 'true');
+});
+
+test('in a wide window Back closes the preview, and one closed by its button leaves no step behind', async ({
+  server,
+  openApp,
+}) => {
+  const { page } = await openAmongRooms({ server, openApp }, 3, { size: 'wide' });
+  await row(page, 'Room 1').click();
+  await row(page, 'Room 3').click();
+  await page.getByRole('checkbox', { name: 'Guests' }).click();
+  await expect(page).toHaveURL(/only=guests/);
+  await page.goBack();
+  await expect(preview(page)).toHaveCount(0);
+  await expect(page).toHaveURL(/nearby\?only=guests$/);
+  await expectRows(page, ['Room 1', 'Room 3']);
+
+  await page.goForward();
+  await expect(preview(page)).toContainText('Room 3');
+  await button(page, 'Close preview').click();
+  await expect(page).toHaveURL(/nearby\?only=guests$/);
+  await page.goBack();
+  await expect(page).toHaveURL('about:blank');
 });
 
 test('Back from a preview returns to the same place in the list', async ({ server, openApp }) => {
@@ -163,14 +211,6 @@ test('an address that was edited by hand breaks nothing', async ({ server, openA
   await expectRows(page, numbered(2));
   await expect(preview(page)).toHaveCount(0);
 });
-
-async function tabTo(page, target) {
-  for (let presses = 0; presses < 30; presses++) {
-    if (await target.evaluate((element) => element === document.activeElement)) return;
-    await page.keyboard.press('Tab');
-  }
-  throw new Error('Tab never reached it');
-}
 
 for (const size of ['phone', 'wide']) {
   test(`in the ${size} window a room can be found and joined by keyboard alone`, async ({ server, openApp }) => {

@@ -64,6 +64,29 @@ test('the preview beside the list, and of a room that has gone', async ({ server
   await shoot(page, 'preview-unavailable');
 });
 
+test('the preview of a room that cannot be joined', async ({ server, openApp }) => {
+  const { page, creator, visitor, room } = await previewScene(server, openApp, FESTIVAL);
+  const unplaced = await openApp(visitor, { path: `rooms/${room.id}` });
+  await button(unplaced, 'Your location is needed').waitFor();
+  await shoot(unplaced, 'preview-no-position');
+
+  async function joinAfter(joining, change) {
+    await joining.route('**/memberships', (route) => change().then(() => route.continue()));
+    await button(joining, 'Join').click();
+  }
+  await joinAfter(page, async () => {
+    await visitor.join(room);
+    await creator.call('ban', { params: { id: room.id, userId: visitor.id } });
+  });
+  await button(page, 'You are banned from this room').waitFor();
+  await shoot(page, 'preview-banned');
+
+  const late = await previewScene(server, openApp, FESTIVAL);
+  await joinAfter(late.page, () => late.creator.call('closeRoom', { params: { id: late.room.id } }));
+  await button(late.page, 'This room has closed').waitFor();
+  await shoot(late.page, 'preview-closed');
+});
+
 test('Create room', async ({ server, openApp }) => {
   const at = newPlace();
   const neighbour = await server.signUp({ at });

@@ -1,6 +1,7 @@
 import { METRES_PER_DEGREE, type LatLng } from '@hereabouts/contract';
 import { expect, type Locator, type Page } from '@playwright/test';
 import { north, type TestServer } from '../../server/test/support';
+import { settle } from './appearance';
 
 export const rows = (page: Page) => page.getByTestId('room-row');
 export const row = (page: Page, name: string) => rows(page).and(page.getByRole('button', { name: `${name},` }));
@@ -49,8 +50,19 @@ export const wholeRows = (page: Page) =>
   });
 
 export async function scrollList(page: Page, by: number) {
+  // A list that is still being measured has nowhere to scroll to.
+  await rows(page).first().waitFor();
+  await settle(page);
   await page.getByTestId('room-list').hover({ position: { x: 8, y: 100 } });
   await page.mouse.wheel(0, by);
+}
+
+export async function tabTo(page: Page, target: Locator) {
+  for (let presses = 0; presses < 60; presses++) {
+    if (await target.evaluate((element) => element === document.activeElement)) return;
+    await page.keyboard.press('Tab');
+  }
+  throw new Error('Tab never reached it');
 }
 
 /** Collects announcements from now on, since each stays in the page for only a moment. */
