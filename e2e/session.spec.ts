@@ -53,6 +53,19 @@ test('an unanswered refresh shows the offline banner, and only a refused one ret
   await expect(page.getByTestId('phone-input')).toBeVisible();
 });
 
+test('a tab that slept through a change of account wakes as the new one', async ({ server, openApp }) => {
+  const [before, after] = [await server.signUp(), await server.signUp()];
+  // Unanswered, as a late answer would store the first account again.
+  const page = await openApp(before, { path: 'settings', prepare: (fresh) => fresh.route('**/me', () => undefined) });
+  await expect(page.getByText(before.username, { exact: true })).toBeVisible();
+  const stored = { 'hereabouts.v1.account.me': await after.call('me'), 'hereabouts.v1.tokens': after.tokens };
+  await page.evaluate((entries) => {
+    for (const [key, value] of entries) localStorage.setItem(key, JSON.stringify(value));
+    dispatchEvent(new StorageEvent('storage', { key: 'hereabouts.v1.tokens' }));
+  }, Object.entries(stored));
+  await expect(page.getByText(after.username, { exact: true })).toBeVisible();
+});
+
 test('a suspended account can still write to support, and comes back by itself when restored', async ({
   server,
   openApp,

@@ -37,6 +37,7 @@ const SIGN_OUT_WAIT = 3 * SECOND;
 const RESTORATION_POLL = 5 * SECOND;
 const ignore = () => undefined;
 
+const readMe = () => readStored(meSchema, () => accountStorage.getItem(ME_KEY));
 /** Stored, so that the app opens without a network. */
 const storeMe = (me: Me) => accountStorage.setItem(ME_KEY, JSON.stringify(me)).catch(ignore);
 
@@ -76,10 +77,7 @@ export async function signOut() {
 }
 
 export async function restoreSession() {
-  const [hasTokens, me] = await Promise.all([
-    tokens.load(),
-    readStored(meSchema, () => accountStorage.getItem(ME_KEY)),
-  ]);
+  const [hasTokens, me] = await Promise.all([tokens.load(), readMe()]);
   // The iOS keychain outlives the app. Tokens without an account are from an earlier install.
   if (hasTokens && !me) {
     void revoke(tokens.accessToken());
@@ -89,11 +87,14 @@ export async function restoreSession() {
   useSession.setState({ restored: true, me: hasTokens ? me : null });
 }
 
+/** Only browsers get here. */
 async function followOtherTab() {
-  const signedIn = useSession.getState().me !== null;
-  const signedInThere = (await tokenVault.read()) !== null;
-  if (signedIn && !signedInThere) await endSession();
-  if (!signedIn && signedInThere) await restoreSession();
+  const here = useSession.getState().me;
+  const [tokensThere, there] = await Promise.all([tokenVault.read(), readMe()]);
+  if (here && !tokensThere) await endSession();
+  else if (!here && tokensThere) await restoreSession();
+  // A frozen tab can sleep through a sign-out and the next sign-in. It must not speak for the new account.
+  else if (here && there && here.id !== there.id) location.reload();
 }
 
 function markSuspended() {
