@@ -8,7 +8,7 @@ import { build } from 'esbuild';
 import { dependencies } from '../package.json';
 import { EXPO_ENV, ROOT, run } from './run';
 
-const NOT_SOURCE = /^(node_modules|ios|android|test|\..*|.*\.test\.tsx?|.*\.md|expo-env\.d\.ts)$/;
+const NOT_SOURCE = /^(node_modules|dist|ios|android|test|\..*|.*\.test\.tsx?|.*\.md|expo-env\.d\.ts)$/;
 const COMPRESSIBLE = /\.(js|css|html|json|svg|ttf|otf|ico)$/;
 
 function filesIn(entry: string, skip?: RegExp): string[] {

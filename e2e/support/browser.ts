@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import path from 'node:path';
+import { findProgram } from '../../scripts/services/programs';
 
 const COMMANDS = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable', 'chrome', 'chrome.exe'];
 const INSTALLS = [
@@ -11,7 +11,5 @@ const INSTALLS = [
 /** The machine's own Chrome or Chromium: CHROME_PATH, else the first on PATH, else where installers put it. */
 export function findBrowser(): string | undefined {
   if (process.env.CHROME_PATH) return process.env.CHROME_PATH;
-  const folders = (process.env.PATH ?? '').split(path.delimiter).filter(Boolean);
-  const onPath = COMMANDS.flatMap((command) => folders.map((folder) => path.join(folder, command)));
-  return [...onPath, ...INSTALLS].find((file) => existsSync(file));
+  return COMMANDS.map((command) => findProgram(command)).find(Boolean) ?? INSTALLS.find((file) => existsSync(file));
 }

@@ -1,10 +1,11 @@
 import { expect, type Page, type WebSocketRoute } from '@playwright/test';
 import { newPlace, type TestPerson, type TestServer } from '../../server/test/support';
 import { test as base, type OpenOptions } from './fixtures';
+import { button, composer } from './locators';
 
-export const composer = (page: Page) => page.getByRole('textbox', { name: 'Message' });
+export { button, composer };
+
 export const bubbles = (page: Page) => page.getByTestId('message-body');
-export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 export const offlineBanner = (page: Page) => page.getByRole('alert').filter({ hasText: 'You are offline' });
 
 export async function say(page: Page, text: string) {

@@ -1,17 +1,18 @@
 import { expect, type Page } from '@playwright/test';
 import { newPlace, north, type TestPerson, type TestServer } from '../../server/test/support';
 import type { OpenOptions } from './fixtures';
+import { button, composer } from './locators';
+
+export { button, composer };
 
 type OpenApp = (person: TestPerson, options?: OpenOptions) => Promise<Page>;
 export type Terms = Parameters<TestPerson['createRoom']>[0];
 
 export const PASSWORD = 'open sesame';
 
-export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 export const textbox = (page: Page, name: string) => page.getByLabel(name, { exact: true });
 export const joinBar = (page: Page) => page.getByTestId('join-bar').filter({ visible: true });
 export const barButtons = (page: Page) => joinBar(page).getByRole('button').getByText(/\w/);
-export const composer = (page: Page) => page.getByRole('textbox', { name: 'Message', exact: true });
 
 /** A room in a new place, and a visitor 60 m from its centre who has opened its preview from Nearby. */
 export async function previewScene(server: TestServer, openApp: OpenApp, terms: Terms = {}, options: OpenOptions = {}) {

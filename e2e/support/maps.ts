@@ -1,16 +1,13 @@
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { METRES_PER_DEGREE, wrapLongitude, type LatLng } from '@hereabouts/contract';
+import type { LatLng } from '@hereabouts/contract';
 import type { Locator, Page } from '@playwright/test';
 import sharp from 'sharp';
-import { north, type TestServer } from '../../server/test/support';
+import { east, onSpiral, type TestServer } from '../../server/test/support';
 import { settle } from './appearance';
 import { test } from './fixtures';
 
-export const east = ({ lat, lng }: LatLng, metres: number): LatLng => ({
-  lat,
-  lng: wrapLongitude(lng + metres / (METRES_PER_DEGREE * Math.cos((lat * Math.PI) / 180))),
-});
+export { east };
 
 const TILE = `<svg xmlns="http://www.w3.org/2000/svg" width="256" height="256">
   <rect width="256" height="256" fill="#F2EFE9"/><rect x="150" y="20" width="86" height="70" rx="8" fill="#D5E8C8"/>
@@ -98,7 +95,7 @@ export async function roomsAround(server: TestServer, at: LatLng, count: number,
       const metres = farthestM * Math.sqrt((index + 0.5) / count);
       await creator.createRoom({
         name: `${NAMES[index % NAMES.length]}${index < NAMES.length ? '' : ` ${index}`}`,
-        center: east(north(at, metres * Math.cos(index * 2.4)), metres * Math.sin(index * 2.4)),
+        center: onSpiral(at, index, metres),
         radiusM: Math.ceil(metres / 100) * 100 + 100,
         password: index % 10 === 3 ? 'secret' : undefined,
       });

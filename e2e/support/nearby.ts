@@ -1,11 +1,12 @@
-import { METRES_PER_DEGREE, type LatLng } from '@hereabouts/contract';
+import type { LatLng } from '@hereabouts/contract';
 import { expect, type Locator, type Page } from '@playwright/test';
-import { north, type TestServer } from '../../server/test/support';
+import { onSpiral, type TestServer } from '../../server/test/support';
 import { settle } from './appearance';
+
+export { button } from './locators';
 
 export const rows = (page: Page) => page.getByTestId('room-row');
 export const row = (page: Page, name: string) => rows(page).and(page.getByRole('button', { name: `${name},` }));
-export const button = (scope: Page | Locator, name: string) => scope.getByRole('button', { name, exact: true });
 
 /** The rows' names in the document's order, which is the order that a screen reader follows. */
 export const rowNames = (page: Page) =>
@@ -17,12 +18,6 @@ export const expectRows = (page: Page, names: string[]) => expect.poll(() => row
 
 export const numbered = (count: number) => Array.from({ length: count }, (_, index) => `Room ${index + 1}`);
 
-function spiral(at: LatLng, index: number): LatLng {
-  const [metres, bearing] = [20 + 5 * index, 2.4 * index];
-  const east = (metres * Math.sin(bearing)) / (METRES_PER_DEGREE * Math.cos((at.lat * Math.PI) / 180));
-  return { ...north(at, metres * Math.cos(bearing)), lng: at.lng + east };
-}
-
 /** Rooms that all cover `at`, named Room 1, Room 2, … from the nearest, which is 20 m away. */
 export async function makeRooms(server: TestServer, at: LatLng, count: number) {
   const made = [];
@@ -30,7 +25,8 @@ export async function makeRooms(server: TestServer, at: LatLng, count: number) {
   for (const [index, name] of numbered(count).entries()) {
     if (index % 20 === 0) creator = await server.signUp({ at });
     const terms = { guestsAllowed: index % 2 === 0, venue: 'Hall 2', description: 'What this room is about.' };
-    const room = await creator.createRoom({ name, center: spiral(at, index), radiusM: 1000, ...terms });
+    const center = onSpiral(at, index, 20 + 5 * index);
+    const room = await creator.createRoom({ name, center, radiusM: 1000, ...terms });
     made.push({ ...room, owner: creator });
   }
   return made;
