@@ -68,6 +68,7 @@ export default defineConfig(
         missingOnPhones('Intl', 'ListFormat'),
         missingOnPhones('crypto', 'randomUUID'),
         { property: 'toSorted', message: 'Hermes does not have this.' },
+        { property: 'invalidateQueries', message: 'It misses a change during a first read. Use refreshQuery.' },
       ],
       'no-restricted-syntax': [
         'error',

@@ -1,7 +1,7 @@
 import type { Person } from '@hereabouts/contract';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { View } from 'react-native';
-import { call, queryClient, queryKeys } from '@/shared/api';
+import { call, queryKeys, refreshQuery } from '@/shared/api';
 import { dateText, errorText, useTranslation } from '@/shared/i18n';
 import {
   Avatar,
@@ -23,9 +23,8 @@ export function BlockedUsersScreen() {
   const unblock = useMutation({
     mutationFn: ({ id }: Person) => call('unblock', { params: { userId: id } }),
     async onSuccess(_, { id, username }) {
-      for (const queryKey of [queryKeys.nearby, queryKeys.profile(id)])
-        void queryClient.invalidateQueries({ queryKey });
-      await queryClient.invalidateQueries({ queryKey: queryKeys.blocks });
+      for (const queryKey of [queryKeys.nearby, queryKeys.profile(id)]) void refreshQuery(queryKey);
+      await refreshQuery(queryKeys.blocks);
       toast(t('preferences.unblocked', { name: username }));
     },
   });

@@ -3,7 +3,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { call, failedWith, queryClient, queryKeys, type Input } from '@/shared/api';
+import { call, failedWith, queryKeys, refreshQuery, type Input } from '@/shared/api';
 import { errorText, useTranslation } from '@/shared/i18n';
 import { signOut, updateMe } from '@/shared/session';
 import { Banner, Button, FormField, haptics, Icon, showProblems } from '@/shared/ui';
@@ -34,7 +34,7 @@ export function ProfileSetupScreen() {
       else if (!showProblems(error, setError, ['username', 'birthYear']))
         setError('root', { message: errorText(error) });
       // The profile may be set already, by a try whose answer was lost or on another device.
-      void queryClient.invalidateQueries({ queryKey: queryKeys.me });
+      void refreshQuery(queryKeys.me);
     },
   });
   const submit = handleSubmit((profile) => save.isPending || save.mutate(profile));

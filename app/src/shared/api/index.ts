@@ -3,4 +3,5 @@ export { call, serverUrl } from './client';
 export { useOnline } from './online';
 export { useHostSettings, useInbox } from './queries';
 export { queryClient, queryKeys } from './query-client';
+export { refreshQuery } from './refresh-query';
 export type { Input, Reply } from './transport';

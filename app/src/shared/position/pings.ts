@@ -1,5 +1,5 @@
 import { distanceBetween, LIMITS, type Fix, type LatLng, type PingReply, type RoomDetail } from '@hereabouts/contract';
-import { ApiError, call, failedWith, queryClient, queryKeys, type Reply } from '../api';
+import { ApiError, call, failedWith, queryClient, queryKeys, refreshQuery, type Reply } from '../api';
 import { createListeners } from '../listeners';
 import { ask, onConnected } from '../realtime';
 import { usePosition } from './position-store';
@@ -19,7 +19,7 @@ function updateStandings({ rooms }: PingReply) {
     const crossed = queryClient.getQueryData<RoomDetail>(queryKey)?.inside === !inside;
     queryClient.setQueryData<RoomDetail>(queryKey, (room) => room && withStanding(room));
     // A read that began on the other side of the boundary would undo this, so it starts again.
-    if (crossed && queryClient.isFetching({ queryKey })) void queryClient.invalidateQueries({ queryKey });
+    if (crossed && queryClient.isFetching({ queryKey })) void refreshQuery(queryKey);
   }
   queryClient.setQueryData<Reply<'myRooms'>>(
     queryKeys.myRooms,

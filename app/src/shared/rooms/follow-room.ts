@@ -1,5 +1,5 @@
 import type { RoomDetail } from '@hereabouts/contract';
-import { queryClient, queryKeys } from '../api';
+import { queryClient, queryKeys, refreshQuery } from '../api';
 import { onPingReply } from '../position';
 import { onConnected, onServerEvent } from '../realtime';
 import { useSession } from '../session';
@@ -11,16 +11,10 @@ function subscribe(id: string): () => void {
   const queryKey = queryKeys.room(id);
   let timer: ReturnType<typeof setTimeout> | undefined;
 
-  async function refetch() {
-    const read = () => queryClient.invalidateQueries({ queryKey });
-    // A first read is joined rather than restarted, and it may have left before the news.
-    if (!queryClient.getQueryData(queryKey) && queryClient.isFetching({ queryKey })) await read();
-    await read();
-  }
   function refetchSoon() {
     timer ??= setTimeout(() => {
       timer = undefined;
-      void refetch();
+      void refreshQuery(queryKey);
     }, Math.random() * SPREAD_MS);
   }
   /** Shows what an event says at once, and reads the rest. */

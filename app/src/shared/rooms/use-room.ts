@@ -1,7 +1,7 @@
 import type { RoomDetail } from '@hereabouts/contract';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { call, failedWith, queryClient, queryKeys } from '../api';
+import { call, failedWith, queryClient, queryKeys, refreshQuery } from '../api';
 import { pingNow, withFreshPing } from '../position';
 import { followRoom } from './follow-room';
 
@@ -40,6 +40,6 @@ export function rememberRoom(room: RoomDetail) {
   // A read that began before the change would otherwise undo it.
   void queryClient.cancelQueries({ queryKey: queryKeys.room(room.id) }, { revert: true });
   queryClient.setQueryData(queryKeys.room(room.id), room);
-  void queryClient.invalidateQueries({ queryKey: queryKeys.myRooms });
-  void queryClient.invalidateQueries({ queryKey: queryKeys.nearby });
+  void refreshQuery(queryKeys.myRooms);
+  void refreshQuery(queryKeys.nearby);
 }

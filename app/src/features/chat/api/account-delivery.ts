@@ -1,6 +1,6 @@
 import type { RoomDetail } from '@hereabouts/contract';
 import { randomUUID } from 'expo-crypto';
-import { call, queryClient, queryKeys } from '@/shared/api';
+import { call, queryClient, queryKeys, refreshQuery } from '@/shared/api';
 import { onPingReply, pingNow } from '@/shared/position';
 import { ask, isConnected, onConnected, onServerEvent } from '@/shared/realtime';
 import { accountStorage, onSignOut } from '@/shared/session';
@@ -20,7 +20,7 @@ function learnFromRefusal({ roomId }: Outgoing, { code, until }: SendFailure) {
   if (code === 'muted' && until) {
     queryClient.setQueryData<RoomDetail>(queryKey, (room) => room && { ...room, mutedUntil: until });
   }
-  void queryClient.invalidateQueries({ queryKey });
+  void refreshQuery(queryKey);
 }
 
 /** The signed-in account's history and outbox, started on first use. */

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
-import { queryClient, queryKeys } from '@/shared/api';
+import { queryKeys, refreshQuery } from '@/shared/api';
 import { t } from '@/shared/i18n';
 import { ask, useConnected, useServerEvent } from '@/shared/realtime';
 import { useMe } from '@/shared/session';
@@ -16,7 +16,7 @@ const useInForeground = () =>
 /** A failure needs no handling: it comes with a new socket, which starts with no room in view. */
 const tell = (roomId: string | null) =>
   void ask('room:view', { roomId }).then(
-    () => queryClient.invalidateQueries({ queryKey: queryKeys.myRooms }),
+    () => refreshQuery(queryKeys.myRooms),
     () => undefined,
   );
 

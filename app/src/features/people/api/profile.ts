@@ -1,6 +1,6 @@
 import type { PublicProfile } from '@hereabouts/contract';
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { call, queryClient, queryKeys } from '@/shared/api';
+import { call, queryClient, queryKeys, refreshQuery } from '@/shared/api';
 
 export const useProfile = (id: string) =>
   useQuery({ queryKey: queryKeys.profile(id), queryFn: () => call('profile', { params: { id } }) });
@@ -14,7 +14,7 @@ export const useSetBlocked = (userId: string) =>
         queryKeys.profile(userId),
         (profile) => profile && { ...profile, blocked },
       );
-      void queryClient.invalidateQueries({ queryKey: queryKeys.blocks });
-      void queryClient.invalidateQueries({ queryKey: queryKeys.nearby });
+      void refreshQuery(queryKeys.blocks);
+      void refreshQuery(queryKeys.nearby);
     },
   });

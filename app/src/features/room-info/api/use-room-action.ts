@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { queryClient, queryKeys } from '@/shared/api';
+import { queryKeys, refreshQuery } from '@/shared/api';
 import { confirm, haptics, toast } from '@/shared/ui';
 
 type RoomAction = {
@@ -25,7 +25,7 @@ export function useRoomAction(roomId: string, onDone?: (name: string) => void) {
     onSettled() {
       const { room, members, bans, myRooms, nearby } = queryKeys;
       for (const queryKey of [room(roomId), members(roomId), bans(roomId), myRooms, nearby]) {
-        void queryClient.invalidateQueries({ queryKey });
+        void refreshQuery(queryKey);
       }
     },
   });

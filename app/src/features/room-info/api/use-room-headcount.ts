@@ -1,6 +1,6 @@
 import { SECOND, type RoomDetail } from '@hereabouts/contract';
 import { useEffect } from 'react';
-import { queryClient, queryKeys } from '@/shared/api';
+import { queryClient, queryKeys, refreshQuery } from '@/shared/api';
 import { onConnected, onServerEvent } from '@/shared/realtime';
 
 /** Every member hears of every join, so the larger the room, the longer each waits before reading again. */
@@ -11,7 +11,7 @@ const LONGEST_WAIT = 30 * SECOND;
 export function useRoomHeadcount(roomId: string) {
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout> | undefined;
-    const refetchList = () => void queryClient.invalidateQueries({ queryKey: queryKeys.members(roomId) });
+    const refetchList = () => void refreshQuery(queryKeys.members(roomId));
 
     function refetchSoon() {
       const members = queryClient.getQueryData<RoomDetail>(queryKeys.room(roomId))?.memberCount ?? 0;
@@ -19,7 +19,7 @@ export function useRoomHeadcount(roomId: string) {
       timer ??= setTimeout(() => {
         timer = undefined;
         refetchList();
-        void queryClient.invalidateQueries({ queryKey: queryKeys.room(roomId) });
+        void refreshQuery(queryKeys.room(roomId));
       }, wait);
     }
 

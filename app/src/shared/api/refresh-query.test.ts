@@ -1,8 +1,8 @@
 import { QueryObserver } from '@tanstack/react-query';
-import { queryClient, queryKeys } from '@/shared/api';
-import { refreshInbox } from './InboxUpdates';
+import { queryClient, queryKeys } from './query-client';
+import { refreshQuery } from './refresh-query';
 
-test('a change during the first load of the inbox is not missed', async () => {
+test("a change during a query's first read is not missed", async () => {
   let answerFirstLoad;
   const queryFn = jest
     .fn(async () => ({ unread: 1 }))
@@ -10,7 +10,7 @@ test('a change during the first load of the inbox is not missed', async () => {
   const stop = new QueryObserver(queryClient, { queryKey: queryKeys.inbox, queryFn, gcTime: Infinity }).subscribe(
     jest.fn(),
   );
-  const refreshed = refreshInbox();
+  const refreshed = refreshQuery(queryKeys.inbox);
   answerFirstLoad({ unread: 0 });
   await refreshed;
   stop();
