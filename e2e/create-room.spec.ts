@@ -175,17 +175,18 @@ for (const [drawing, run] of [
       },
     );
 
-    run('a finger drags the pin, and the form under it does not scroll', async ({ server, openApp }) => {
+    run('a finger drags the pin, and neither the map nor the form moves', async ({ server, openApp }) => {
       const prepare = async (page) =>
         (await page.context().newCDPSession(page)).send('Emulation.setTouchEmulationEnabled', { enabled: true });
       const { page, at, submit, made } = await formScene(server, openApp, { prepare });
       await expect(shown(page, `map-${drawing}`)).toBeVisible();
       await button(page, 'Use my exact spot').click();
       await shown(page, 'room-map').scrollIntoViewIfNeeded();
-      const [map, scale] = [await boxOf(shown(page, 'room-map')), await scaleOf(page)];
+      const [dot, scale] = [await boxOf(shown(page, 'map-me')), await scaleOf(page)];
       await swipe(page, (await boxOf(shown(page, 'map-draft-pin'))).middle, { x: 0, y: -60 });
       await expect(page.getByText(/^Pin moved/)).toBeVisible();
-      expect((await boxOf(shown(page, 'room-map'))).y).toBe(map.y);
+      // The view may zoom out to hold the moved circle, but stays centred on you.
+      expect(Math.abs((await boxOf(shown(page, 'map-me'))).y - dot.y)).toBeLessThan(2);
       await submit();
       expect(distanceBetween((await made()).center, north(at, 60 * scale))).toBeLessThan(8 * scale);
     });

@@ -65,10 +65,15 @@ export async function scaleOf(page: Page) {
   return (parseFloat(text) * (text.endsWith('km') ? 1000 : 1)) / width;
 }
 
+/** A hand trembles as it stops. Gesture Handler skips a move that leaves or enters its view, as a last long one may. */
+const TREMOR = [1, 0];
+
 export async function drag(page: Page, from: { x: number; y: number }, by: { x: number; y: number }) {
   await page.mouse.move(from.x, from.y);
   await page.mouse.down();
   await page.mouse.move(from.x + by.x, from.y + by.y, { steps: 12 });
+  await settle(page);
+  for (const off of TREMOR) await page.mouse.move(from.x + by.x + off, from.y + by.y);
   // A pause, so that the map is put down and not thrown.
   await settle(page);
   await page.mouse.up();
@@ -80,6 +85,11 @@ export async function swipe(page: Page, from: { x: number; y: number }, by: { x:
   for (let step = 0; step <= 12; step++) {
     const touchPoints = [{ x: from.x + (by.x * step) / 12, y: from.y + (by.y * step) / 12 }];
     await device.send('Input.dispatchTouchEvent', { type: step === 0 ? 'touchStart' : 'touchMove', touchPoints });
+  }
+  await settle(page);
+  for (const off of TREMOR) {
+    const touchPoints = [{ x: from.x + by.x + off, y: from.y + by.y }];
+    await device.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints });
   }
   await settle(page);
   await device.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });

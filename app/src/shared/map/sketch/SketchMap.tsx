@@ -51,6 +51,8 @@ export function SketchMap(props: DrawingProps) {
   const drag = Gesture.Pan()
     .runOnJS(true)
     .minDistance(0)
+    // In a browser the map would otherwise pan as well, and take the pin from under the finger.
+    .blocksExternalGesture(pan)
     .onUpdate((by) => draft && onDrag(draggedTo(draft.center, by)))
     .onEnd((by) => draft && onDrop(draggedTo(draft.center, by)));
 
