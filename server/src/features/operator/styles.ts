@@ -62,6 +62,7 @@ main, .stack { display: grid; grid-template-columns: minmax(0, 1fr); gap: 16px; 
 .said[aria-current] { background: var(--tint); box-shadow: inset 3px 0 var(--brand); }
 .said[aria-current] :is(a, .quiet) { color: var(--text); }
 .lines > li { padding: 10px 0; border-top: 1px solid var(--border); }
+.lines p { flex: 1 0 min(100%, 320px); }
 .lines > li:first-child { padding-top: 0; border: 0; }
 .lines > li:last-child { padding-bottom: 0; }
 .empty { padding: 48px 16px; align-items: center; text-align: center; }
