@@ -97,7 +97,7 @@ test('a guest who is outside can open the room but not become a member', async (
   const { page, at, visitor, room } = await previewScene(server, openApp, { guestsAllowed: true });
   await visitor.join(room, { asGuest: true });
   await moveTo(page, north(at, 900));
-  await expect(barButtons(page)).toHaveText(['Open', 'You are outside this room']);
+  await expect(barButtons(page)).toHaveText(['You are outside this room', 'Open']);
 });
 
 test('offline, the bar says so, and it comes back with the network', async ({ server, openApp }) => {

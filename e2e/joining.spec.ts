@@ -108,7 +108,7 @@ test('a guest gives the password where guests need it, and later becomes a membe
 
   await button(page, 'Back').click();
   await page.getByTestId('room-row').click();
-  await expect(barButtons(page)).toHaveText(['Open', 'Become a member']);
+  await expect(barButtons(page)).toHaveText(['Become a member', 'Open']);
   await button(page, 'Become a member').click();
   await tryPassword(page, PASSWORD);
   await expect(composer(page)).toBeEditable();

@@ -179,17 +179,28 @@ test('when a keyboard takes half the window, the password field is in view and S
   await expect.poll(async () => (await scene.member.room(scene.room)).hasPassword).toBe(true);
 });
 
+test('in a password room, Become a member goes straight to the password', async ({ scene }) => {
+  const guest = await scene.newMember({ asGuest: true });
+  await scene.creator.call('changeTerms', { params: scene.room, body: { password: 'secret' } });
+  const page = await scene.openChat(guest);
+  await openRoomInfo(page);
+  await button(page, 'Become a member').click();
+  await expect(page.getByRole('heading', { name: 'To become a member' })).toBeVisible();
+  const field = page.getByRole('textbox', { name: 'Room password' });
+  await field.fill('secret');
+  await field.press('Enter');
+  await expect(composer(page)).toBeEditable();
+  expect((await guest.room(scene.room)).myRole).toBe('member');
+});
+
 test('a guest can become a member from Room info, and a member can leave', async ({ scene }) => {
   const guest = await scene.newMember({ asGuest: true });
   const page = await scene.openChat(guest);
   await openRoomInfo(page);
   await button(page, 'Become a member').click();
-  await expect(page).toHaveURL(new RegExp(`${scene.room.id}$`));
-  await button(page, 'Become a member').click();
-  await expect(composer(page)).toBeEditable();
+  await expect(button(page, 'Become a member')).toBeHidden();
   expect((await guest.room(scene.room)).myRole).toBe('member');
 
-  await openRoomInfo(page);
   await pressAndConfirm(page, 'Leave');
   await expect(page.getByTestId('room-row')).toHaveAccessibleName(/2 members/);
   expect((await guest.room(scene.room)).myRole).toBeNull();

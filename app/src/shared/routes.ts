@@ -10,7 +10,7 @@ export type TabParams = {
 /** Parameters appear in the web build's address, so they never hold a position. */
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  RoomPreview: { roomId: string };
+  RoomPreview: { roomId: string; ask?: 'password' };
   CreateRoom: undefined;
   Chat: { roomId: string };
   RoomInfo: { roomId: string };

@@ -3,7 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { useTranslation } from '@/shared/i18n';
 import { BesideMap, MapFrame, RoomMap } from '@/shared/map';
 import { usePosition } from '@/shared/position';
-import { useStack, type ScreenProps } from '@/shared/routes';
+import { useStack, type ScreenProps, type StackParams } from '@/shared/routes';
 import { Header, Screen, useLayout } from '@/shared/ui';
 import type { JoinCase } from './model/join-case';
 import { usePreview } from './model/use-preview';
@@ -56,11 +56,11 @@ function Details({ room, joinCase }: { room: Room; joinCase: JoinCase }) {
   );
 }
 
-function RoomPreview({ roomId }: { roomId: string }) {
+function RoomPreview({ roomId, ask }: StackParams['RoomPreview']) {
   const { t } = useTranslation();
   const stack = useStack();
   // Chat takes the preview's place, or is returned to if a guest came here from it.
-  const preview = usePreview(roomId, () => stack.popTo('Chat', { roomId }));
+  const preview = usePreview(roomId, () => stack.popTo('Chat', { roomId }), ask === 'password');
   const { room, joinCase } = preview;
 
   return (
@@ -79,5 +79,5 @@ function RoomPreview({ roomId }: { roomId: string }) {
 }
 
 export function RoomPreviewScreen({ route: { params } }: ScreenProps<'RoomPreview'>) {
-  return <RoomPreview key={params.roomId} roomId={params.roomId} />;
+  return <RoomPreview key={params.roomId} {...params} />;
 }

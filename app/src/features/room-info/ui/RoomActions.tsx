@@ -2,8 +2,9 @@ import { HOUR, LIMITS, type RoomDetail } from '@hereabouts/contract';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { call } from '@/shared/api';
-import { errorText, useTranslation } from '@/shared/i18n';
-import { rememberRoom } from '@/shared/rooms';
+import { useTranslation } from '@/shared/i18n';
+import { pingNow } from '@/shared/position';
+import { failureText, rememberRoom } from '@/shared/rooms';
 import { useStack } from '@/shared/routes';
 import { useMe } from '@/shared/session';
 import { Banner, Button } from '@/shared/ui';
@@ -46,6 +47,16 @@ export function RoomActions({ room }: { room: RoomDetail }) {
     run: () => call('endMembership', { params: { id, userId: me.id } }),
     done: t('roomInfo.left', { name }),
   });
+  const becomeMember = room.hasPassword
+    ? { onPress: () => stack.navigate('RoomPreview', { roomId: id, ask: 'password' }) }
+    : button({
+        name: 'becomeMember',
+        run: () =>
+          pingNow()
+            .then(() => call('join', { params: { id }, body: {} }))
+            .then(rememberRoom),
+        done: t('roomInfo.nowMember'),
+      });
   const plain = { variant: 'secondary', size: 'small', className: 'grow' } as const;
 
   return (
@@ -62,16 +73,11 @@ export function RoomActions({ room }: { room: RoomDetail }) {
         )}
         {moderates && <Button {...plain} icon="moon-outline" label={t('roomInfo.close.label')} {...close} />}
         {open && room.myRole === 'guest' && (
-          <Button
-            {...plain}
-            variant="primary"
-            label={t('roomInfo.becomeMember')}
-            onPress={() => stack.navigate('RoomPreview', { roomId: id })}
-          />
+          <Button {...plain} variant="primary" label={t('roomInfo.becomeMember')} {...becomeMember} />
         )}
         <Button {...plain} icon="exit-outline" label={t(`roomInfo.${leaving}.label`)} {...leave} />
       </View>
-      {error && <Banner tone="error" text={errorText(error)} />}
+      {error && <Banner tone="error" text={failureText(error)} />}
       {moderates && <AccessSheet room={room} open={editing} onClose={() => setEditing(false)} />}
     </View>
   );

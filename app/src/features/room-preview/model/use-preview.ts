@@ -21,7 +21,7 @@ function useListedRoom(roomId: string): Room | undefined {
 }
 
 /** Everything about one room's preview that is not drawing. It outlives a change of layout, and so does typed text. */
-export function usePreview(roomId: string, openChat: () => void) {
+export function usePreview(roomId: string, openChat: () => void, askAtOnce = false) {
   const query = useRoom(roomId);
   const listed = useListedRoom(roomId);
   const room: Room | undefined = query.data ?? listed;
@@ -29,7 +29,7 @@ export function usePreview(roomId: string, openChat: () => void) {
   const online = useOnline();
 
   /** Which way in the password field is open for. */
-  const [asking, setAsking] = useState<{ asGuest: boolean } | null>(null);
+  const [asking, setAsking] = useState<{ asGuest: boolean } | null>(askAtOnce ? { asGuest: false } : null);
   const [password, setPassword] = useState('');
   const [missing, setMissing] = useState(false);
   const [heardLock, setHeardLock] = useState<HeardLock | null>(null);

@@ -6,7 +6,7 @@ import { lengthText } from '@/shared/rooms';
 import { useTheme } from '@/shared/theme';
 import { Icon, Text, type Glyph } from '@/shared/ui';
 
-export function EntryConditions({ room }: { room: Room }) {
+export function EntryConditions({ room, isGuest }: { room: Room; isGuest: boolean }) {
   const { t } = useTranslation();
   const { fill } = useTheme().tone('warning');
   const inside = usePosition(({ fix }) => fix !== null && isInside(fix, room));
@@ -19,7 +19,7 @@ export function EntryConditions({ room }: { room: Room }) {
   ];
   if (room.hasPassword) {
     conditions.push(['key-outline', t('roomPreview.conditions.password', { creator: room.creator.username })]);
-    if (room.guestsAllowed) {
+    if (room.guestsAllowed && !isGuest) {
       const forGuests = room.guestsSkipPassword ? 'guestsSkip' : 'guestsToo';
       conditions.push(['ticket-outline', t(`roomPreview.conditions.${forGuests}`)]);
     }
@@ -29,7 +29,7 @@ export function EntryConditions({ room }: { room: Room }) {
   return (
     <View className="gap-1.5 rounded-lg px-4 py-3" style={{ backgroundColor: fill }}>
       <Text role="heading" aria-level={3} variant="labelLarge" color="warningText">
-        {t('roomPreview.conditions.title')}
+        {t(isGuest ? 'roomPreview.conditions.guestTitle' : 'roomPreview.conditions.title')}
       </Text>
       {conditions.map(([icon, text]) => (
         <View key={icon} className="flex-row gap-2">

@@ -57,7 +57,7 @@ export function JoinBar({ preview, joinCase }: { preview: Preview; joinCase: Joi
       case 'open':
         return { main: { ...open, icon: 'chatbubbles-outline', busy: joining !== null } };
       case 'guest':
-        return { other: open, main: obstacle ? barred(obstacle) : way(joinCase.member, t('roomPreview.becomeMember')) };
+        return { main: open, other: obstacle ? barred(obstacle) : way(joinCase.member, t('roomPreview.becomeMember')) };
       case 'join': {
         const { member, guest } = joinCase;
         const main = way(member, t(member.needsPassword ? 'roomPreview.joinWithPassword' : 'roomPreview.join'));

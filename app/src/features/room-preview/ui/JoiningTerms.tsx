@@ -8,7 +8,7 @@ export function JoiningTerms({ room, joinCase }: { room: Room; joinCase: JoinCas
   if (room.state === 'closed' || isFinal(joinCase)) return null;
   return (
     <>
-      {joinCase.kind !== 'open' && <EntryConditions room={room} />}
+      {joinCase.kind !== 'open' && <EntryConditions room={room} isGuest={joinCase.kind === 'guest'} />}
       <RoleMeanings room={room} />
     </>
   );

@@ -66,6 +66,7 @@ export const roomInfo = {
   },
   left: 'You left {{name}}',
   becomeMember: 'Become a member',
+  nowMember: 'You are a member now',
   notMember: 'You are not in this room',
   goneTitle: 'This room is not available',
   goneLine: 'It may have closed, or you may be outside its boundary.',

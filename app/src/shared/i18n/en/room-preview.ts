@@ -12,6 +12,7 @@ export const roomPreview = {
   about: 'About this room',
   conditions: {
     title: 'To get in',
+    guestTitle: 'To become a member',
     inside: 'Be inside its {{range}} boundary.',
     areInside: 'You are inside its {{range}} boundary.',
     password: 'You need the password from {{creator}}.',
