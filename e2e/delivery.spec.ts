@@ -4,7 +4,7 @@ import path from 'node:path';
 import { MINUTE, SECOND } from '@hereabouts/contract';
 import { startTestServer } from '../server/test/support';
 import { expect, expectAccessible, type Page } from './support';
-import { bubbles, button, offlineBanner, say, socketLink, storedTexts, test } from './support/chat';
+import { bubbles, button, composer, offlineBanner, say, socketLink, storedTexts, test } from './support/chat';
 
 const pending = (page: Page) => page.getByRole('img', { name: 'Sending' });
 
@@ -31,6 +31,24 @@ test('12 messages queued offline all go out in order, paced to the rate limit, a
   await expect(bubbles(page)).toHaveText([...missed, ...queued]);
   expect(await storedTexts(scene.creator, scene.room)).toEqual([...missed, ...queued]);
   expect(link.sent.filter((frame) => frame.includes('message:send')).length).toBeLessThanOrEqual(14);
+});
+
+test('what two tabs queue offline goes out in order, even after one of them closes', async ({ scene }) => {
+  const link = socketLink();
+  const one = await scene.openChat(scene.member, { prepare: link.prepare });
+  const two = await one.context().newPage();
+  await link.prepare(two);
+  await two.goto(one.url());
+  await composer(two).waitFor();
+  await link.cut();
+  for (const [index, page] of [one, two, one].entries()) {
+    await say(page, `queued ${index + 1}`);
+    for (const tab of [one, two]) await expect(pending(tab)).toHaveCount(index + 1);
+  }
+  await two.close();
+  link.up = true;
+  await expect(pending(one)).toHaveCount(0, { timeout: 90_000 });
+  expect(await storedTexts(scene.creator, scene.room)).toEqual(['queued 1', 'queued 2', 'queued 3']);
 });
 
 test('a queue outlasts closing the app, but after 5 minutes it goes only on a retry', async ({ scene }) => {

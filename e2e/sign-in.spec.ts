@@ -149,3 +149,14 @@ test('in the room that a keyboard leaves, each field and its button stay in view
   await expect(page.getByTestId('code-input')).toBeInViewport({ ratio: 1 });
   await expect(button(page, 'Verify')).toBeInViewport({ ratio: 1 });
 });
+
+test('a second tab leaves Profile setup when the first has finished it', async ({ server, openApp }) => {
+  const one = await openApp(await server.signUp({ username: null }), { at: newPlace() });
+  const two = await one.context().newPage();
+  await two.goto('');
+  await expect(two.getByRole('heading', { name: 'Set up your profile' })).toBeVisible();
+  await one.getByLabel('Username').fill(`tabs_${newPhone().slice(-7)}`);
+  await one.getByLabel('Birth year').fill('1994');
+  await button(one, 'Continue').click();
+  await expect(nearbyTab(two)).toBeVisible();
+});

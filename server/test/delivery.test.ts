@@ -43,6 +43,7 @@ function deviceOf(person: TestPerson, roomId: string, clock: ReturnType<typeof m
       onConnected: (handler) => connection.onChange((connected) => connected && handler()),
       onPingReply: pingReplies.add,
       onRefused: () => {},
+      onStoredByOtherTab: () => () => {},
       onServerEvent: (event, handler) =>
         connection.onEvent(event, (payload) => ('throughSeq' in payload && strikes('broadcast')) || handler(payload)),
       async fetchPage(id, query) {

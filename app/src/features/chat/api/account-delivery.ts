@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { call, queryClient, queryKeys, refreshQuery } from '@/shared/api';
 import { onPingReply, pingNow } from '@/shared/position';
 import { ask, isConnected, onConnected, onServerEvent } from '@/shared/realtime';
-import { accountStorage, onSignOut } from '@/shared/session';
+import { accountStorage, onSignOut, onStoredByOtherTab } from '@/shared/session';
 import { haptics } from '@/shared/ui';
 import { deviceClock } from '../model/clock';
 import { startDelivery, type Delivery } from '../model/delivery';
@@ -39,6 +39,7 @@ export function accountDelivery(): Delivery {
     onConnected,
     onServerEvent,
     onPingReply,
+    onStoredByOtherTab,
   });
   return current;
 }

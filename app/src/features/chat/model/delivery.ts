@@ -10,11 +10,12 @@ export type DeliveryDependencies = HistoryDependencies &
     onServerEvent: <E extends ServerEvent>(event: E, handler: (payload: ServerPayloads[E]) => void) => Unsubscribe;
     onConnected: (handler: () => void) => Unsubscribe;
     onPingReply: (handler: (reply: PingReply) => void) => Unsubscribe;
+    onStoredByOtherTab: (handler: (key: string) => void) => Unsubscribe;
   };
 
 /** Joins one account's history and outbox to the socket, so that each message arrives once and in order. */
 export function startDelivery(dependencies: DeliveryDependencies) {
-  const { onServerEvent, onConnected, onPingReply } = dependencies;
+  const { onServerEvent, onConnected, onPingReply, onStoredByOtherTab } = dependencies;
 
   const history = createHistory({
     ...dependencies,
@@ -40,6 +41,7 @@ export function startDelivery(dependencies: DeliveryDependencies) {
     // A closed room can be read from anywhere.
     onServerEvent('room:closed', ({ roomId }) => history.catchUpTo(roomId, 0)),
     onPingReply(({ rooms }) => rooms.forEach(({ roomId, lastSeq }) => history.catchUpTo(roomId, lastSeq))),
+    onStoredByOtherTab(outbox.follow),
     onConnected(() => {
       history.rereadAll();
       outbox.reconnected();

@@ -1,7 +1,6 @@
 import { useEffect } from 'react';
 import { create } from 'zustand';
-import { accountStorage, onSignOut } from '@/shared/session';
-import { onStoredByOtherTab } from './other-tabs';
+import { accountStorage, onSignOut, onStoredByOtherTab } from '@/shared/session';
 
 const useDrafts = create<Partial<Record<string, string>>>(() => ({}));
 onSignOut(() => useDrafts.setState({}, true));

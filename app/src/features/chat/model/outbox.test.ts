@@ -65,6 +65,21 @@ test('two tabs on one storage lose none of each other’s messages', async () =>
   expect(await bodiesOn(one.disk)).toEqual(['first']);
 });
 
+test('a tab takes up, in order, what another queues, and drops what another deletes', async () => {
+  const one = await openOutbox({ connected: false });
+  const two = await openOutbox({ connected: false, disk: one.disk, idPrefix: 'b' });
+  await one.say('first');
+  await two.outbox.follow('outbox.c1');
+  await two.say('second', 'regretted');
+  for (const key of ['outbox.b2', 'outbox.b1', 'draft.a-room']) await one.outbox.follow(key);
+  await one.say('third');
+  two.outbox.discard('b2');
+  await one.outbox.follow('outbox.b2');
+
+  await one.reconnect();
+  expect([one.wire, await bodiesOn(one.disk)]).toEqual([['ping', 'first', 'second', 'third'], []]);
+});
+
 test('a message deleted in one tab is not stored again by another', async () => {
   const one = await openOutbox({ connected: false });
   await one.say('regretted');

@@ -158,6 +158,18 @@ export function createOutbox(dependencies: OutboxDependencies) {
       reconnected();
     },
 
+    /**
+     * Takes up what another browser tab stored. Each tab sends the whole queue, so its order holds and a tab that closes
+     * strands nothing. The server drops the repeats.
+     */
+    async follow(key: string) {
+      const change = await stored.reread(key);
+      if (!change || phase === 'closed') return;
+      store.setState({ entries: [...without(change.clientId), ...change.entries].sort((a, b) => a.order - b.order) });
+      watchExpiry();
+      void flush();
+    },
+
     close() {
       phase = 'closed';
       cancelPause?.();

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 const VERSION = 1;
-/** The whole queue was once stored under this one key. */
+/** A whole queue under this one key is split into its messages when it is loaded. */
 const WHOLE_QUEUE_KEY = 'outbox';
 const ENTRY_PREFIX = 'outbox.';
 
@@ -56,6 +56,13 @@ export function storedOutbox(storage: Storage) {
   return {
     put: (entry: Outgoing) => void write(entry).catch(ignore),
     remove: (clientId: string) => void storage.removeItem(ENTRY_PREFIX + clientId).catch(ignore),
+
+    /** What a key holds now: a message, or none once it is sent or deleted. Null if the key is not a message's. */
+    async reread(key: string): Promise<{ clientId: string; entries: Outgoing[] } | null> {
+      return key.startsWith(ENTRY_PREFIX)
+        ? { clientId: key.slice(ENTRY_PREFIX.length), entries: await read(key) }
+        : null;
+    },
 
     /** Every tab's messages, in the order in which they were queued. */
     async load(): Promise<Outgoing[]> {
