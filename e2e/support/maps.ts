@@ -2,8 +2,8 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { LatLng } from '@hereabouts/contract';
 import type { Locator, Page } from '@playwright/test';
-import sharp from 'sharp';
 import { east, onSpiral, type TestServer } from '../../server/test/support';
+import { drawSvgs } from '../../server/test/support/draw-svg';
 import { settle } from './appearance';
 import { test } from './fixtures';
 
@@ -15,7 +15,7 @@ const TILE = `<svg xmlns="http://www.w3.org/2000/svg" width="256" height="256">
 
 /** Stands in for Yandex on loopback: one made-up tile for every address, or a refusal. */
 async function startTileServer() {
-  const image = await sharp(Buffer.from(TILE)).png().toBuffer();
+  const [image] = drawSvgs([TILE]);
   const requests: URLSearchParams[] = [];
   const server = createServer((request, response) => {
     requests.push(new URL(request.url ?? '', 'http://tiles').searchParams);

@@ -1,8 +1,8 @@
 import { DAY } from '@hereabouts/contract';
-import sharp from 'sharp';
 import { beforeEach, expect, test } from 'vitest';
 import { ACHIEVEMENTS } from '../../src/features/rewards/catalogue';
 import { newPlace, north } from '../support';
+import { drawSvgs } from '../support/draw-svg';
 import { roomScene, suiteServer } from '../support/suite';
 
 const server = suiteServer({ env: { MESSAGE_RATE_LIMIT: '1000', REQUEST_RATE_LIMIT: '100000' } });
@@ -93,15 +93,13 @@ test('there are at least 31 achievements, each with its own name and a badge tha
   expect(achievements).toContainEqual(expect.objectContaining({ name: 'Globetrotter', threshold: 10 }));
   expect(new Set(achievements.map(({ name }) => name)).size).toBe(achievements.length);
 
-  const pictures = new Set();
+  const svgs = [];
   for (const path of achievements.flatMap(({ badgeUrl, lockedBadgeUrl }) => [badgeUrl, lockedBadgeUrl])) {
     const response = await fetch(server.url + path);
     expect(response.headers.get('content-type')).toContain('image/svg+xml');
-    const pixels = await sharp(await response.arrayBuffer())
-      .raw()
-      .toBuffer();
-    pictures.add(pixels.toString('base64'));
+    svgs.push(await response.text());
   }
+  const pictures = new Set(drawSvgs(svgs).map((png) => png.toString('base64')));
   expect(pictures.size).toBe(2 * achievements.length);
   expect((await fetch(`${server.url}/badges/unknown.svg`)).status).toBe(404);
 });
