@@ -8,8 +8,6 @@ export type TokenVault = {
   write(pair: TokenPair | null): Promise<void>;
   /** Runs a task while no other tab runs one. */
   exclusively?<Result>(task: () => Promise<Result>): Promise<Result>;
-  /** Reports changes that other tabs make. */
-  watch?(onChange: () => void): () => void;
 };
 
 export type TokenKeeper = ReturnType<typeof createTokenKeeper>;

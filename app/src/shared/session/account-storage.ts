@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { STORAGE_KEYS } from '../storage/keys';
+import { tabs } from '../storage/tabs';
 
 const PREFIX = STORAGE_KEYS.accountPrefix;
 let writable = true;
@@ -15,6 +16,10 @@ export const accountStorage = {
     if (writable) await AsyncStorage.setItem(PREFIX + key, value);
   },
 };
+
+/** Calls back with an `accountStorage` key that another browser tab wrote, and its new value. Returns its own undoing. */
+export const onStoredByOtherTab = (handler: (key: string, value: string | null) => void) =>
+  tabs.onWrite((key, value) => key?.startsWith(PREFIX) && handler(key.slice(PREFIX.length), value));
 
 /** Erases it, and drops writes from work that finishes late, so that the next account inherits nothing. */
 export async function closeAccountStorage() {

@@ -1,3 +1,2 @@
-export { accountStorage } from './account-storage';
-export { onStoredByOtherTab } from './other-tabs';
+export { accountStorage, onStoredByOtherTab } from './account-storage';
 export { beginSession, endSession, onSignOut, signOut, updateMe, useMe, useSession, useSessionUpkeep } from './session';

@@ -5,12 +5,11 @@ import { create } from 'zustand';
 import { call, suspended, tokens } from '../api/client';
 import { queryClient, queryKeys } from '../api/query-client';
 import { refreshQuery } from '../api/refresh-query';
-import { tokenVault } from '../api/token-vault';
+import { onTokensStoredByOtherTab, tokenVault } from '../api/token-vault';
 import { createListeners } from '../listeners';
 import { readStored } from '../storage/read-stored';
 import { waitAtMost } from '../wait-at-most';
-import { accountStorage, closeAccountStorage, openAccountStorage } from './account-storage';
-import { onStoredByOtherTab } from './other-tabs';
+import { accountStorage, closeAccountStorage, onStoredByOtherTab, openAccountStorage } from './account-storage';
 import { retryRevocations, revoke } from './revocations';
 
 type Session = {
@@ -128,10 +127,10 @@ export function useSessionUpkeep() {
       retryRevocations(),
       tokens.onRefused(endSession),
       suspended.add(markSuspended),
-      tokenVault.watch?.(followOtherTab),
+      onTokensStoredByOtherTab(followOtherTab),
       // From the server, as two tabs that took each other's copies could swap them for ever.
       onStoredByOtherTab((key, value) => key === ME_KEY && value && refreshQuery(queryKeys.me)),
     ];
-    return () => undo.forEach((stop) => stop?.());
+    return () => undo.forEach((stop) => stop());
   }, []);
 }
