@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { ignore } from '@/shared/ignore';
 import { useServerEvent } from '@/shared/realtime';
 import { accountDelivery } from './api/account-delivery';
 import { forgetGoneRooms } from './api/forget-gone-rooms';
@@ -8,7 +9,7 @@ import { recordRemoval } from './model/removals';
 export function DeliveryHost() {
   useEffect(() => {
     // If this fails, the next launch tries again.
-    forgetGoneRooms(accountDelivery()).catch(() => undefined);
+    forgetGoneRooms(accountDelivery()).catch(ignore);
   }, []);
   useServerEvent('member:removed', ({ roomId, reason }) => recordRemoval(roomId, reason));
   return null;

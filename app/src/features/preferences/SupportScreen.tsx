@@ -4,19 +4,21 @@ import { useState } from 'react';
 import { call } from '@/shared/api';
 import { errorText, useTranslation } from '@/shared/i18n';
 import { useStack } from '@/shared/routes';
+import { keepText, useKeptText } from '@/shared/session';
 import { Button, haptics, Header, Screen, TextField, toast } from '@/shared/ui';
-import { useSupportDraft } from './model/use-support-draft';
 import { HelpPageRow } from './ui/HelpPageRow';
+
+const DRAFT_KEY = 'supportDraft';
 
 export function SupportScreen() {
   const { t } = useTranslation();
   const stack = useStack();
-  const { text, setDraft } = useSupportDraft();
+  const text = useKeptText(DRAFT_KEY);
   const [problem, setProblem] = useState<string>();
   const send = useMutation({
     mutationFn: (message: string) => call('askSupport', { body: { message } }),
     onSuccess() {
-      setDraft('');
+      keepText(DRAFT_KEY, '');
       haptics.success();
       toast(t('preferences.supportSent'));
       if (stack.isFocused()) stack.goBack();
@@ -41,7 +43,7 @@ export function SupportScreen() {
         value={text}
         onChangeText={(next) => {
           setProblem(undefined);
-          setDraft(next);
+          keepText(DRAFT_KEY, next);
         }}
         style={{ height: 160 }}
       />

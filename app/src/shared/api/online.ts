@@ -2,6 +2,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { addNetworkStateListener } from 'expo-network';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
+import { ignore } from '../ignore';
 import { backoffDelay } from './backoff';
 import { call } from './client';
 
@@ -11,7 +12,7 @@ const subscribe = (onChange: () => void) => onlineManager.subscribe(onChange);
 export const useOnline = (): boolean => useSyncExternalStore(subscribe, () => onlineManager.isOnline());
 
 /** Any call records whether the server answered, and this is the cheapest. */
-export const probeServer = (): Promise<unknown> => call('hostSettings').catch(() => undefined);
+export const probeServer = (): Promise<unknown> => call('hostSettings').catch(ignore);
 
 /** Follows the network and the foreground, and probes with backoff while offline. Returns its own undoing. */
 export function watchConnectivity(): () => void {

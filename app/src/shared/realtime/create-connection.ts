@@ -10,6 +10,7 @@ import { io, type Socket } from 'socket.io-client';
 import { ApiError, failedWith, refusalIn } from '../api/api-error';
 import { backoffDelay } from '../api/backoff';
 import type { TokenKeeper } from '../api/token-keeper';
+import { ignore } from '../ignore';
 import { createListeners } from '../listeners';
 
 type Options = {
@@ -55,7 +56,7 @@ export function createConnection({ url, tokens, timeout = 10 * SECOND, onSuspend
 
   async function handleRefusal(attempt: Socket, token: string, refusal: ApiError | null) {
     if (failedWith(refusal, 'suspended')) onSuspended?.();
-    if (refusal?.code === 'unauthorized') await tokens.renew(token).catch(() => undefined);
+    if (refusal?.code === 'unauthorized') await tokens.renew(token).catch(ignore);
     if (socket === attempt) redial();
   }
 

@@ -1,2 +1,3 @@
 export { accountStorage, onStoredByOtherTab } from './account-storage';
+export { keepText, keptText, useKeptText } from './kept-text';
 export { beginSession, endSession, onSignOut, signOut, updateMe, useMe, useSession, useSessionUpkeep } from './session';

@@ -4,6 +4,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { z } from 'zod';
 import { failedWith } from '../api/api-error';
 import { signOutWith } from '../api/client';
+import { ignore } from '../ignore';
 import { STORAGE_KEYS } from '../storage/keys';
 import { readStored } from '../storage/read-stored';
 import { readSecret, writeSecret } from '../storage/secret-storage';
@@ -11,7 +12,7 @@ import { readSecret, writeSecret } from '../storage/secret-storage';
 const KEY = STORAGE_KEYS.revocations;
 
 const readPending = async () => (await readStored(z.array(z.string()), () => readSecret(KEY))) ?? [];
-const writePending = (tokens: string[]) => writeSecret(KEY, tokens.length > 0 ? tokens : null).catch(() => undefined);
+const writePending = (tokens: string[]) => writeSecret(KEY, tokens.length > 0 ? tokens : null).catch(ignore);
 
 async function tellServer(accessToken: string) {
   try {

@@ -6,6 +6,7 @@ import { call, suspended, tokens } from '../api/client';
 import { queryClient, queryKeys } from '../api/query-client';
 import { refreshQuery } from '../api/refresh-query';
 import { onTokensStoredByOtherTab, tokenVault } from '../api/token-vault';
+import { ignore } from '../ignore';
 import { createListeners } from '../listeners';
 import { readStored } from '../storage/read-stored';
 import { waitAtMost } from '../wait-at-most';
@@ -36,7 +37,6 @@ export const onSignOut = signedOut.add;
 const ME_KEY = 'me';
 const SIGN_OUT_WAIT = 3 * SECOND;
 const RESTORATION_POLL = 5 * SECOND;
-const ignore = () => undefined;
 
 const readMe = () => readStored(meSchema, () => accountStorage.getItem(ME_KEY));
 /** Stored, so that the app opens without a network. */

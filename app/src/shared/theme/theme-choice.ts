@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
 import { create } from 'zustand';
+import { ignore } from '../ignore';
 import { STORAGE_KEYS } from '../storage/keys';
 import { readStored } from '../storage/read-stored';
 
@@ -12,7 +13,7 @@ export const useThemeChoice = create<ThemeChoice>(() => 'system');
 
 export function chooseTheme(choice: ThemeChoice) {
   useThemeChoice.setState(choice, true);
-  AsyncStorage.setItem(STORAGE_KEYS.theme, JSON.stringify(choice)).catch(() => undefined);
+  AsyncStorage.setItem(STORAGE_KEYS.theme, JSON.stringify(choice)).catch(ignore);
 }
 
 export async function restoreThemeChoice() {

@@ -1,7 +1,8 @@
 import * as Haptics from 'expo-haptics';
+import { ignore } from '../ignore';
 
 /** Some devices have no motor, which is nothing to report. */
-const feel = (play: () => Promise<void>) => () => void play().catch(() => undefined);
+const feel = (play: () => Promise<void>) => () => void play().catch(ignore);
 
 export const haptics = {
   select: feel(() => Haptics.selectionAsync()),

@@ -3,6 +3,7 @@ import { focusManager } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
 import { queryKeys, refreshQuery } from '@/shared/api';
 import { t } from '@/shared/i18n';
+import { ignore } from '@/shared/ignore';
 import { ask, useConnected, useServerEvent } from '@/shared/realtime';
 import { useMe } from '@/shared/session';
 import { announce } from '@/shared/ui';
@@ -15,10 +16,7 @@ const useInForeground = () =>
 
 /** A failure needs no handling: it comes with a new socket, which starts with no room in view. */
 const tell = (roomId: string | null) =>
-  void ask('room:view', { roomId }).then(
-    () => refreshQuery(queryKeys.myRooms),
-    () => undefined,
-  );
+  void ask('room:view', { roomId }).then(() => refreshQuery(queryKeys.myRooms), ignore);
 
 /** Tells the server while this chat is being looked at, which clears its unread count and holds back its notices. */
 export function useRoomView(roomId: string, isMember: boolean) {

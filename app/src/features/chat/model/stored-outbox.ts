@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { ignore } from '@/shared/ignore';
 
 const VERSION = 1;
 /** A whole queue under this one key is split into its messages when it is loaded. */
@@ -33,10 +34,10 @@ export type Outgoing = Required<z.infer<typeof outgoingSchema>>;
 
 const storedSchema = z.object({ version: z.literal(VERSION), entries: z.array(z.unknown()) });
 
-/** A full disk must not stop what can still be sent from memory. */
-const ignore = () => undefined;
-
-/** Each message has a key of its own, so that browser tabs, which share the storage, never write over each other's. */
+/**
+ * Each message has a key of its own, so that browser tabs, which share the storage, never write over each other's.
+ * A failed write is ignored, as a full disk must not stop what can still be sent from memory.
+ */
 export function storedOutbox(storage: Storage) {
   const write = (entry: Outgoing) =>
     storage.setItem(ENTRY_PREFIX + entry.clientId, JSON.stringify({ version: VERSION, entries: [entry] }));

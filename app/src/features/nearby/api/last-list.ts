@@ -1,5 +1,6 @@
 import { roomSchema, type Room } from '@hereabouts/contract';
 import { z } from 'zod';
+import { ignore } from '@/shared/ignore';
 import { accountStorage } from '@/shared/session';
 import { readStored } from '@/shared/storage/read-stored';
 
@@ -19,5 +20,5 @@ const withoutDistance = (room: Room): Room => ({ ...room, distanceM: null });
 export async function keepLastList({ rooms, total, listedAt }: RoomListing): Promise<void> {
   const kept = { rooms: rooms.slice(0, MOST_KEPT).map(withoutDistance), total, listedAt };
   // A full disk costs only the head start at the next launch.
-  await accountStorage.setItem(KEY, JSON.stringify(kept)).catch(() => undefined);
+  await accountStorage.setItem(KEY, JSON.stringify(kept)).catch(ignore);
 }

@@ -2,6 +2,7 @@ import { LIMITS } from '@hereabouts/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
 import { create } from 'zustand';
+import { ignore } from '@/shared/ignore';
 import { useSession } from '@/shared/session';
 import { STORAGE_KEYS } from '@/shared/storage/keys';
 import { readStored } from '@/shared/storage/read-stored';
@@ -9,8 +10,6 @@ import { readStored } from '@/shared/storage/read-stored';
 const KEY = STORAGE_KEYS.awaitedCode;
 const schema = z.object({ phone: z.string(), sentAt: z.number() });
 export type AwaitedCode = z.infer<typeof schema>;
-
-const ignore = () => undefined;
 
 /** Where a code was sent, and when. Stored, as the system may end the app while the user reads the text. */
 export const useAwaitedCode = create<AwaitedCode | null>(() => null);
