@@ -59,6 +59,23 @@ test('a reload on the code step keeps the number, and costs no second code', asy
   expect(sent).toHaveLength(1);
 });
 
+test('a reload on Profile setup keeps both fields, which are erased once they are saved', async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp(await server.signUp({ username: null }), { at: newPlace() });
+  const storedKeys = () => page.evaluate(() => Object.keys(localStorage).join());
+  await page.getByLabel('Username').fill('half_done');
+  await page.getByLabel('Birth year').fill('1994');
+  await expect.poll(storedKeys).toContain('profile-draft');
+  await page.reload();
+  await expect(page.getByLabel('Username')).toHaveValue('half_done');
+  await expect(page.getByLabel('Birth year')).toHaveValue('1994');
+  await button(page, 'Continue').click();
+  await expect(nearbyTab(page)).toBeVisible();
+  await expect.poll(storedKeys).not.toContain('profile-draft');
+});
+
 test('a child is turned away, and a newcomer is told why before location is asked for', async ({ server, openApp }) => {
   const page = await openApp(await server.signUp({ username: null }));
   await page.getByLabel('Username').fill('new_here');

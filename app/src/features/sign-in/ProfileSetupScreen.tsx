@@ -5,21 +5,23 @@ import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { call, failedWith, queryKeys, refreshQuery, type Input } from '@/shared/api';
 import { errorText, useTranslation } from '@/shared/i18n';
-import { signOut, updateMe } from '@/shared/session';
+import { signOut, updateMe, useKeptForm } from '@/shared/session';
 import { Banner, Button, FormField, haptics, Icon, showProblems } from '@/shared/ui';
 import { AvatarEditor } from '../preferences/ui/AvatarEditor';
 import { useUsernameCheck } from './api/use-username-check';
-import { profileForm } from './model/profile-form';
+import { keptProfileFields, profileForm } from './model/profile-form';
 import { EntryPage } from './ui/EntryPage';
 import { StepTitle } from './ui/StepTitle';
 
 export function ProfileSetupScreen() {
   const { t } = useTranslation();
-  const { control, handleSubmit, setError, setFocus, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(profileForm),
     defaultValues: { username: '', birthYear: '' },
     mode: 'onTouched',
   });
+  const { control, handleSubmit, setError, setFocus, formState } = form;
+  useKeptForm(form, 'profile-draft', keptProfileFields);
   const check = useUsernameCheck(useWatch({ control, name: 'username' }));
 
   const save = useMutation({

@@ -1,3 +1,4 @@
 export { accountStorage, onStoredByOtherTab } from './account-storage';
 export { keepText, keptText, useKeptText } from './kept-text';
 export { beginSession, endSession, onSignOut, signOut, updateMe, useMe, useSession, useSessionUpkeep } from './session';
+export { useKeptForm } from './use-kept-form';

@@ -25,6 +25,18 @@ export const BLANK_FORM: RoomForm = {
   adult: false,
 };
 
+/** What outlasts a reload. Neither the password nor the pin is written to the device. */
+export const keptRoomFields = z.object({
+  name: z.string(),
+  description: z.string(),
+  venue: z.string(),
+  radiusM: z.string(),
+  locked: z.boolean(),
+  guestsAllowed: z.boolean(),
+  guestsSkipPassword: z.boolean(),
+  adult: z.boolean(),
+});
+
 /** The fields that can be at fault, from the top of the screen down. */
 export const FIELDS = ['name', 'description', 'venue', 'center', 'radiusM', 'password'] as const;
 export type Field = (typeof FIELDS)[number];

@@ -9,11 +9,11 @@ import { t } from '@/shared/i18n';
 import { usePosition } from '@/shared/position';
 import { rememberRoom } from '@/shared/rooms';
 import { useStack } from '@/shared/routes';
+import { useKeptForm } from '@/shared/session';
 import { confirm, haptics, showProblems } from '@/shared/ui';
 import { roomMaker } from '../api/create-room';
 import { centerOf, type Placement } from './placement';
-import { BLANK_FORM, FIELDS, roomFormSchema, type CheckedForm, type Field } from './room-form';
-import { useKeptDraft } from './use-kept-draft';
+import { BLANK_FORM, FIELDS, keptRoomFields, roomFormSchema, type CheckedForm, type Field } from './room-form';
 
 export const outsideWarning = () => t('createRoom.outsideLine', { minutes: LIMITS.closeAfterCreatorOutside / MINUTE });
 
@@ -50,7 +50,7 @@ export function useRoomForm(reveal: (field: Field) => void) {
   const me = usePosition((position) => position.fix);
   const center = me && centerOf(placement, me, radiusM);
   const outside = Boolean(me && center && !isInside(me, { center, radiusM }));
-  useKeptDraft(form);
+  useKeptForm(form, 'room-draft', keptRoomFields);
 
   const revealFirst = (faults: object) => {
     const field = FIELDS.find((name) => name in faults);
