@@ -1,15 +1,5 @@
-import { expect, settle, type Page } from './support';
-import {
-  bubbles,
-  button,
-  composer,
-  fillHistory,
-  offlineBanner,
-  openRoomInfo,
-  say,
-  socketLink,
-  test,
-} from './support/chat';
+import { button, composer, expect, settle, type Page } from './support';
+import { bubbles, fillHistory, offlineBanner, openRoomInfo, say, socketLink, test } from './support/chat';
 
 const line = (page: Page, number: number) => bubbles(page).filter({ hasText: new RegExp(`^line ${number}(\\s|$)`) });
 

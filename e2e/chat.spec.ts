@@ -1,6 +1,6 @@
 import { MINUTE } from '@hereabouts/contract';
-import { expect, expectAccessible, moveTo, north } from './support';
-import { bubbles, button, composer, fillMembers, openRoomInfo, say, storedTexts, test } from './support/chat';
+import { button, composer, expect, expectAccessible, moveTo, north } from './support';
+import { bubbles, fillMembers, openRoomInfo, say, storedTexts, test } from './support/chat';
 
 test('two people talk live, and markup stays text', async ({ scene }) => {
   const [one, two] = [await scene.openChat(scene.creator), await scene.openChat(scene.member)];

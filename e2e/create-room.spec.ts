@@ -1,6 +1,6 @@
 import { distanceBetween, roundedCenter } from '@hereabouts/contract';
-import { expect, expectAccessible, moveTo, newPlace, north, SIZES, test } from './support';
-import { button, composer, textbox } from './support/joining';
+import { button, composer, expect, expectAccessible, moveTo, newPlace, north, SIZES, test } from './support';
+import { textbox } from './support/joining';
 import { boxOf, drag, east, scaleOf, shown, swipe, tiledTest } from './support/maps';
 import { tabTo } from './support/nearby';
 

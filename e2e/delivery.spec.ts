@@ -3,8 +3,8 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { MINUTE, SECOND } from '@hereabouts/contract';
 import { startTestServer } from '../server/test/support';
-import { expect, expectAccessible, type Page } from './support';
-import { bubbles, button, composer, offlineBanner, say, socketLink, storedTexts, test } from './support/chat';
+import { button, composer, expect, expectAccessible, type Page } from './support';
+import { bubbles, offlineBanner, say, socketLink, storedTexts, test } from './support/chat';
 
 const pending = (page: Page) => page.getByRole('img', { name: 'Sending' });
 

@@ -3,8 +3,8 @@ import { once } from 'node:events';
 import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { expect, signIn, SIZES, test } from './support';
-import { button, row, rows } from './support/nearby';
+import { button, expect, signIn, SIZES, test } from './support';
+import { row, rows } from './support/nearby';
 
 test('the demo takes a newcomer with no location from sign-in to a chat, and leaves nothing behind', async ({
   page,

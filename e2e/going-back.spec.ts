@@ -1,5 +1,5 @@
-import { expect } from './support';
-import { button, composer, openRoomInfo, test } from './support/chat';
+import { button, composer, expect } from './support';
+import { openRoomInfo, test } from './support/chat';
 
 test('the browser’s Back withdraws a question, and what it asked about is not done', async ({ scene }) => {
   const page = await scene.openChat(scene.creator);

@@ -1,6 +1,6 @@
 import { MINUTE } from '@hereabouts/contract';
-import { expect, expectAccessible, moveTo, north, test } from './support';
-import { barButtons, button, composer, joinBar, PASSWORD, previewScene, textbox, tryPassword } from './support/joining';
+import { button, composer, expect, expectAccessible, moveTo, north, test } from './support';
+import { barButtons, joinBar, PASSWORD, previewScene, textbox, tryPassword } from './support/joining';
 
 test('the bar follows each change of terms with no refresh', async ({ server, openApp }) => {
   const { page, creator, room } = await previewScene(server, openApp);

@@ -1,16 +1,6 @@
 import { MINUTE } from '@hereabouts/contract';
-import { expect, expectAccessible, SIZES, test } from './support';
-import {
-  barButtons,
-  button,
-  composer,
-  joinBar,
-  lockOut,
-  PASSWORD,
-  previewScene,
-  textbox,
-  tryPassword,
-} from './support/joining';
+import { button, composer, expect, expectAccessible, SIZES, test } from './support';
+import { barButtons, joinBar, lockOut, PASSWORD, previewScene, textbox, tryPassword } from './support/joining';
 import { tabTo } from './support/nearby';
 
 test('check 4: five wrong passwords lock joining for 10 minutes', async ({ server, openApp }) => {

@@ -1,5 +1,4 @@
-import { expect, expectAccessible, newPlace, north, test } from './support';
-import { button } from './support/joining';
+import { button, expect, expectAccessible, newPlace, north, test } from './support';
 import { boxOf, drag, east, roomsAround, scaleOf, shown, tiledTest } from './support/maps';
 
 const pinFor = (page, name) => button(page, `Pin for ${name}`);

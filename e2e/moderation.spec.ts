@@ -1,9 +1,7 @@
 import { MINUTE } from '@hereabouts/contract';
-import { expect, expectAccessible, type Page, type TestPerson } from './support';
+import { button, composer, expect, expectAccessible, type Page, type TestPerson } from './support';
 import {
   bubbles,
-  button,
-  composer,
   fillMembers,
   openRoomInfo,
   pressAndConfirm,

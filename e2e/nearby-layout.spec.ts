@@ -1,5 +1,5 @@
-import { expect, expectAccessible, newPlace, settle, SIZES, test } from './support';
-import { button, expectRows, makeRooms, numbered, row, rows, scrollList, tabTo, wholeRows } from './support/nearby';
+import { button, expect, expectAccessible, newPlace, settle, SIZES, test } from './support';
+import { expectRows, makeRooms, numbered, row, rows, scrollList, tabTo, wholeRows } from './support/nearby';
 
 const preview = (page) => page.getByTestId('room-preview');
 const columnsOf = (shown) => new Set(shown.map(({ left }) => Math.round(left))).size;

@@ -1,5 +1,5 @@
-import { expect, moveTo, newPlace, north, settle, test } from './support';
-import { button, expectRows, makeRooms, numbered, row, rowNames, rows, scrollList, wholeRows } from './support/nearby';
+import { button, expect, moveTo, newPlace, north, settle, test } from './support';
+import { expectRows, makeRooms, numbered, row, rowNames, rows, scrollList, wholeRows } from './support/nearby';
 
 const count = (page, rooms) => page.getByRole('tab', { name: `${rooms} rooms here` });
 

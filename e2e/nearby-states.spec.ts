@@ -1,7 +1,6 @@
 import { MINUTE } from '@hereabouts/contract';
-import { expect, expectAccessible, moveTo, newPlace, north, test } from './support';
+import { button, expect, expectAccessible, moveTo, newPlace, north, test } from './support';
 import {
-  button,
   denyLocation,
   expectRows,
   failNearby,

@@ -1,5 +1,5 @@
-import { expect, expectAccessible } from './support';
-import { bubbles, button, composer, pressAndConfirm, say, test } from './support/chat';
+import { button, composer, expect, expectAccessible } from './support';
+import { bubbles, pressAndConfirm, say, test } from './support/chat';
 
 for (const creatorIs of ['neither', 'A', 'B']) {
   test(`check 11: when A blocks B from the Profile sheet, B’s messages vanish for A (the creator is ${creatorIs})`, async ({

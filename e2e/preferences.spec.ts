@@ -1,7 +1,5 @@
 import sharp from 'sharp';
-import { expect, expectAccessible, newPlace, signIn, test } from './support';
-
-const button = (page, name) => page.getByRole('button', { name, exact: true });
+import { button, expect, expectAccessible, newPlace, signIn, test } from './support';
 
 async function twoInARoom(server, name = 'Gate 12') {
   const at = newPlace();

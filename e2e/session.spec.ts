@@ -1,9 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { HOUR } from '@hereabouts/contract';
 import { restoreUser, suspendUser } from '../server/src/features/account/suspension';
-import { expect, expectAccessible, newPlace, settle, test } from './support';
+import { button, expect, expectAccessible, newPlace, settle, test } from './support';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const heading = (page, name) => page.getByRole('heading', { name, exact: true });
 const tab = (page, name) => page.getByRole('tab', { name });
 

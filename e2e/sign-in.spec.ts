@@ -1,7 +1,6 @@
 import { MINUTE } from '@hereabouts/contract';
-import { askForCode, expect, expectAccessible, newPhone, newPlace, signIn, test, TEST_CODE } from './support';
+import { askForCode, button, expect, expectAccessible, newPhone, newPlace, signIn, test, TEST_CODE } from './support';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const nearbyTab = (page) => page.getByRole('tab', { name: 'Nearby' });
 
 function bodiesSentTo(page, path) {

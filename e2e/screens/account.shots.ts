@@ -1,7 +1,5 @@
 import { suspendUser } from '../../server/src/features/account/suspension';
-import { askForCode, newPhone, newPlace, shoot, test } from '../support';
-
-const button = (page, name) => page.getByRole('button', { name, exact: true });
+import { askForCode, button, newPhone, newPlace, shoot, test } from '../support';
 
 async function shootOn(page, text, name) {
   await page.getByText(text).last().waitFor();

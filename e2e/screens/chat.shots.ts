@@ -1,6 +1,6 @@
 import { MINUTE } from '@hereabouts/contract';
-import { expect, moveTo, newPlace, north, settle, shoot, test, type TestServer } from '../support';
-import { bubbles, button, composer, fillHistory, fillMembers, openRoomInfo, say, socketLink } from '../support/chat';
+import { button, composer, expect, moveTo, newPlace, north, settle, shoot, test, type TestServer } from '../support';
+import { bubbles, fillHistory, fillMembers, openRoomInfo, say, socketLink } from '../support/chat';
 
 /** A lively room. Names take a number, as the tests of a worker share a server. */
 let festivals = 0;

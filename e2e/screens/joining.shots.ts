@@ -1,5 +1,5 @@
-import { expect, moveTo, newPlace, north, shoot, test } from '../support';
-import { barButtons, button, joinBar, lockOut, PASSWORD, previewScene, textbox, tryPassword } from '../support/joining';
+import { button, expect, moveTo, newPlace, north, shoot, test } from '../support';
+import { barButtons, joinBar, lockOut, PASSWORD, previewScene, textbox, tryPassword } from '../support/joining';
 import { roomsAround, shown, tiledTest } from '../support/maps';
 
 const FESTIVAL = {

@@ -1,9 +1,8 @@
 import { MINUTE } from '@hereabouts/contract';
 import { placeAt } from '../../demo/places';
 import { roomOf, SAMPLE_PASSWORD, SAMPLE_ROOMS, USERNAMES } from '../../demo/samples';
-import { expect, moveTo, newPlace, north, shoot, SIZES, test } from '../support';
+import { button, expect, moveTo, newPlace, north, shoot, SIZES, test } from '../support';
 import {
-  button,
   denyLocation,
   failNearby,
   holdNearby,

@@ -3,8 +3,6 @@ import { newPlace, type TestPerson, type TestServer } from '../../server/test/su
 import { test as base, type OpenOptions } from './fixtures';
 import { button, composer } from './locators';
 
-export { button, composer };
-
 export const bubbles = (page: Page) => page.getByTestId('message-body');
 export const offlineBanner = (page: Page) => page.getByRole('alert').filter({ hasText: 'You are offline' });
 

@@ -3,8 +3,6 @@ import { newPlace, north, type TestPerson, type TestServer } from '../../server/
 import type { OpenOptions } from './fixtures';
 import { button, composer } from './locators';
 
-export { button, composer };
-
 type OpenApp = (person: TestPerson, options?: OpenOptions) => Promise<Page>;
 export type Terms = Parameters<TestPerson['createRoom']>[0];
 

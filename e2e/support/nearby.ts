@@ -3,8 +3,6 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import { onSpiral, type TestServer } from '../../server/test/support';
 import { settle } from './appearance';
 
-export { button } from './locators';
-
 export const rows = (page: Page) => page.getByTestId('room-row');
 export const row = (page: Page, name: string) => rows(page).and(page.getByRole('button', { name: `${name},` }));
 
