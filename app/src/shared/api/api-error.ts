@@ -1,7 +1,7 @@
 import { wireErrorSchema, type ErrorCode, type WireError } from '@hereabouts/contract';
 
 /** `offline` means that no answer came, so the request may or may not have taken effect. */
-export type FailureCode = ErrorCode | 'offline';
+type FailureCode = ErrorCode | 'offline';
 
 type Details = Partial<Omit<WireError, 'code'>>;
 

@@ -1,4 +1,4 @@
-export { ApiError, failedWith, type FailureCode } from './api-error';
+export { ApiError, failedWith } from './api-error';
 export { call, serverUrl } from './client';
 export { useOnline } from './online';
 export { useHostSettings, useInbox } from './queries';

@@ -1,6 +1,7 @@
 import { ERROR_STATUS, PROBLEMS } from '@hereabouts/contract';
 import { ApiError } from '../api/api-error';
-import { agoText, countdownText, dayText, errorText, t, untilText, waitText } from '.';
+import { agoText, countdownText, dayText, errorText, t, untilText } from '.';
+import { waitText } from './time-text';
 
 const at = (day, hour, minute = 0) => new Date(2026, 2, day, hour, minute);
 

@@ -1,4 +1,4 @@
 export { useTranslation } from 'react-i18next';
 export { t } from './catalogue';
 export { errorText, problemText } from './error-text';
-export { agoText, clockText, countdownText, dateText, daysFrom, dayText, untilText, waitText } from './time-text';
+export { agoText, clockText, countdownText, dateText, dayText, untilText } from './time-text';

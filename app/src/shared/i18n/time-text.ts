@@ -6,7 +6,7 @@ type Instant = string | number | Date;
 const twoDigits = (value: number) => String(value).padStart(2, '0');
 
 /** Calendar days from `now` to `instant` in the device's zone, whatever the length of the days between. */
-export function daysFrom(now: Instant, instant: Instant): number {
+function daysFrom(now: Instant, instant: Instant): number {
   const dayNumber = (date: Date) => Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()) / DAY;
   return dayNumber(new Date(instant)) - dayNumber(new Date(now));
 }

@@ -1,4 +1,4 @@
 export { BesideMap, MapFrame } from './BesideMap';
 export { movedBy, withinReach, type Offset } from './model/ground';
-export type { Inset, MapRoom, RoomMapProps } from './props';
+export type { RoomMapProps } from './props';
 export { RoomMap } from './RoomMap';

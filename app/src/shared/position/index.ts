@@ -1,5 +1,4 @@
 export { onPingReply, pingNow, withFreshPing } from './pings';
 export { usePosition, type PositionStatus } from './position-store';
-export type { TimedFix } from './sensor-types';
 export { askForLocation, currentFix, findAgain, NoFixError, openLocationSettings } from './tracking';
 export { PositionTracking } from './PositionTracking';

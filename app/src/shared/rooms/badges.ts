@@ -13,7 +13,7 @@ const LOOKS = {
 } satisfies Record<string, { tone: Tone; icon?: Glyph }>;
 
 type Kind = keyof typeof LOOKS;
-export type RoomBadge = { kind: Kind; label: string; tone: Tone; icon?: Glyph };
+type RoomBadge = { kind: Kind; label: string; tone: Tone; icon?: Glyph };
 export type Badged = Pick<Room, 'state' | 'myRole' | 'hasPassword' | 'guestsAllowed' | 'adult'>;
 
 /** Your own standing first, then the terms of entry, which mean nothing once a room has closed. */

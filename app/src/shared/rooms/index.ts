@@ -1,6 +1,6 @@
 export { accessOf, termsOf, type Access } from './access';
 export { AccessFields } from './AccessFields';
-export { badgesOf, roomIcon, spokenBadges, type RoomBadge } from './badges';
+export { badgesOf, roomIcon, spokenBadges } from './badges';
 export { failureText } from './failure-text';
 export { distanceText, lengthText, spokenDistance } from './length-text';
 export { PositionNeeded } from './PositionNeeded';

@@ -8,7 +8,7 @@ const PAGE_PADDING = 16;
 
 const usualColumns = (width: number) => (width < BREAKPOINTS.medium ? 1 : width < BREAKPOINTS.roomy ? 2 : 3);
 
-export type CardListProps<Item> = Omit<FlashListProps<Item>, 'renderItem' | 'numColumns' | 'contentContainerStyle'> & {
+type CardListProps<Item> = Omit<FlashListProps<Item>, 'renderItem' | 'numColumns' | 'contentContainerStyle'> & {
   renderItem: (item: Item, index: number) => ReactElement;
   keyExtractor: (item: Item) => string;
   /** A number, or a function of the list's own width. By default 1, 2 from 600 and 3 from 1,180. */

@@ -95,7 +95,7 @@ export function Sheet({ open, onClose, title, hideTitle = false, children }: She
 }
 
 /** The library's own handle and background claim to be sliders, which they give a screen reader no way to work. */
-export function SheetHandle() {
+function SheetHandle() {
   return (
     <View
       aria-hidden
