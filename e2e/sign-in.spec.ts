@@ -70,6 +70,8 @@ test('a reload on Profile setup keeps both fields, which are erased once they ar
   await page.reload();
   await expect(page.getByLabel('Username')).toHaveValue('half_done');
   await expect(page.getByLabel('Birth year')).toHaveValue('1994');
+  await page.getByLabel('Username').press('Enter');
+  await expect(page.getByLabel('Birth year')).toBeFocused();
   await button(page, 'Continue').click();
   await expect(nearbyTab(page)).toBeVisible();
   await expect.poll(storedKeys).not.toContain('profile-draft');
@@ -166,13 +168,16 @@ test('in the room that a keyboard leaves, each field and its button stay in view
   await expect(button(page, 'Verify')).toBeInViewport({ ratio: 1 });
 });
 
-test('a second tab leaves Profile setup when the first has finished it', async ({ server, openApp }) => {
+test('two tabs share Profile setup’s fields, and both leave it when one has finished', async ({ server, openApp }) => {
   const one = await openApp(await server.signUp({ username: null }), { at: newPlace() });
   const two = await one.context().newPage();
   await two.goto('');
   await expect(two.getByRole('heading', { name: 'Set up your profile' })).toBeVisible();
-  await one.getByLabel('Username').fill(`tabs_${newPhone().slice(-7)}`);
-  await one.getByLabel('Birth year').fill('1994');
+  const username = `tabs_${newPhone().slice(-7)}`;
+  await one.getByLabel('Username').fill(username);
+  await expect(two.getByLabel('Username')).toHaveValue(username);
+  await two.getByLabel('Birth year').fill('1994');
+  await expect(one.getByLabel('Birth year')).toHaveValue('1994');
   await button(one, 'Continue').click();
   await expect(nearbyTab(two)).toBeVisible();
 });

@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import { newPlace, north, type TestPerson, type TestServer } from '../../server/test/support';
 import type { OpenOptions } from './fixtures';
-import { button, composer } from './locators';
+import { button } from './locators';
 
 type OpenApp = (person: TestPerson, options?: OpenOptions) => Promise<Page>;
 export type Terms = Parameters<TestPerson['createRoom']>[0];
