@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { ignore } from '@/shared/ignore';
+// Relative, as the server's tests load this file without the app's alias.
+import { ignore } from '../../../shared/ignore';
 
 const VERSION = 1;
 /** A whole queue under this one key is split into its messages when it is loaded. */
